@@ -1,0 +1,45 @@
+/** The building blocks of edits. Each returns its input unchanged if nothing differs. */
+import type { Pad } from './pad';
+import type { Pattern } from './pattern';
+import type { Sample } from './sample';
+import type { Scene } from './scene';
+
+export type SceneEdit = (scene: Scene) => Scene;
+
+/** The changed fields, or a function that derives them from the current value. */
+export type Changes<T> = Partial<T> | ((current: T) => Partial<T>);
+
+export function applyChanges<T extends object>(current: T, changes: Changes<T>): T {
+    const fields = typeof changes === 'function' ? changes(current) : changes;
+    const keys = Object.keys(fields) as (keyof T)[];
+    return keys.every((key) => fields[key] === current[key]) ? current : { ...current, ...fields };
+}
+
+export function replaceItem<T>(items: T[], index: number, item: T): T[] {
+    return items[index] === item ? items : items.map((old, i) => (i === index ? item : old));
+}
+
+export function updateItem<T extends object>(items: T[], index: number, changes: Changes<T>): T[] {
+    return replaceItem(items, index, applyChanges(items[index], changes));
+}
+
+export function updatePad(scene: Scene, padIndex: number, changes: Changes<Pad>): Scene {
+    return applyChanges(scene, { pads: updateItem(scene.pads, padIndex, changes) });
+}
+
+export function updateSample(scene: Scene, padIndex: number, changes: Changes<Sample>): Scene {
+    return updatePad(scene, padIndex, ({ sample }) => ({
+        sample: sample && applyChanges(sample, changes),
+    }));
+}
+
+export function updatePattern(
+    scene: Scene,
+    padIndex: number,
+    variationIndex: number,
+    changes: Changes<Pattern>,
+): Scene {
+    return updatePad(scene, padIndex, ({ patterns }) => ({
+        patterns: updateItem(patterns, variationIndex, changes),
+    }));
+}
