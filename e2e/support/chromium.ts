@@ -1,0 +1,18 @@
+import { existsSync } from 'node:fs';
+import path from 'node:path';
+
+const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+
+function findChromium(): string {
+    const directories = (process.env.PATH ?? '').split(path.delimiter);
+    const candidates = EXECUTABLE_NAMES.flatMap((name) =>
+        directories.map((directory) => path.join(directory, name)),
+    );
+    const executablePath = process.env.CHROMIUM_PATH ?? candidates.find(existsSync);
+    if (!executablePath) throw new Error('Chromium is not on PATH and CHROMIUM_PATH is not set');
+    return executablePath;
+}
+
+export function getLaunchOptions(extraArguments: string[] = []) {
+    return { executablePath: findChromium(), args: ['--disable-quic', ...extraArguments] };
+}
