@@ -1,8 +1,16 @@
 import type { EngineHost } from '@engine/EngineHost';
+import type { AdBanner } from './ads/AdBanner';
+import type { CatalogueClient } from './catalogue/CatalogueClient';
+import type { Entitlements } from './entitlements/Entitlements';
+import type { FileStore } from './files/FileStore';
 
 /** What an entry point hands to the app. */
 export interface Services {
     engineHost: EngineHost;
+    fileStore: FileStore;
+    entitlements: Entitlements;
+    catalogueClient: CatalogueClient;
+    AdBanner: AdBanner;
 }
 
 let installedServices: Services | null = null;

@@ -17,8 +17,21 @@ export interface FileStore {
     readText(path: string): Promise<string>;
     /** Not atomic: a kill or a full disk can leave the file truncated. */
     writeText(path: string, text: string): Promise<void>;
+    /** Creates the file if it is missing. */
+    appendBytes(path: string, bytes: Uint8Array): Promise<void>;
     /** Not atomic: an existing destination is deleted before the rename. */
     moveFile(sourcePath: string, destinationPath: string): Promise<void>;
     /** Does nothing if the file is missing. */
     deleteFile(path: string): Promise<void>;
+    /** Deletes the contents too. Does nothing if the directory is missing. */
+    deleteDirectory(path: string): Promise<void>;
+}
+
+/** Thrown by a write that found no room. The message is for the user. */
+export class StorageFullError extends Error {
+    override name = 'StorageFullError';
+
+    constructor() {
+        super('Storage is full. Free up some space, then try again.');
+    }
 }

@@ -1,0 +1,5 @@
+import type { FileUri } from '@engine/EngineHost';
+
+export function releasePickedFile(uri: FileUri): void {
+    URL.revokeObjectURL(uri);
+}
