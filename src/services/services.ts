@@ -1,5 +1,6 @@
 import type { EngineHost } from '@engine/EngineHost';
 import type { AdBanner } from './ads/AdBanner';
+import type { AudioSession } from './audio-session/AudioSession';
 import type { CatalogueClient } from './catalogue/CatalogueClient';
 import type { Entitlements } from './entitlements/Entitlements';
 import type { FileStore } from './files/FileStore';
@@ -7,6 +8,7 @@ import type { FileStore } from './files/FileStore';
 /** What an entry point hands to the app. */
 export interface Services {
     engineHost: EngineHost;
+    audioSession: AudioSession;
     fileStore: FileStore;
     entitlements: Entitlements;
     catalogueClient: CatalogueClient;
