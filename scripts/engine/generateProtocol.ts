@@ -3,7 +3,9 @@ import { COMMAND_LAYOUTS } from '@engine/protocol/commands';
 import { ENUMS } from '@engine/protocol/enums';
 import { EVENT_LAYOUTS } from '@engine/protocol/events';
 import { type Field, type MessageLayout, NONE } from '@engine/protocol/fields';
+import { FILE_LIMITS, JOB_ERRORS, JOB_LAYOUTS } from '@engine/protocol/jobs';
 import * as limits from '@engine/protocol/limits';
+import { RECORDER_CONSTANTS } from '@engine/protocol/recorder';
 import { STATUS_LENGTH, STATUS_OFFSETS } from '@engine/protocol/status';
 import { writeFileSync } from 'node:fs';
 
@@ -42,8 +44,11 @@ function formatMessage(type: string, layout: MessageLayout, opcode: number): str
 }
 
 /** The variant's alternative index equals the message's opcode. */
-function formatMessages(variantName: string, layouts: Record<string, MessageLayout>): string {
-    const namespace = variantName.toLowerCase();
+function formatMessages(
+    namespace: string,
+    variantName: string,
+    layouts: Record<string, MessageLayout>,
+): string {
     const entries = Object.entries(layouts);
     const alternatives = entries.map(([type]) => `\n    ${namespace}::${capitalizeWord(type)}`);
     return [
@@ -54,10 +59,14 @@ function formatMessages(variantName: string, layouts: Record<string, MessageLayo
     ].join('\n\n');
 }
 
-const constants = Object.entries({ ...limits, NONE, STATUS_LENGTH }).map(
-    ([name, value]) => `inline constexpr int ${formatConstantName(name)} = ${value};`,
-);
-const enums = Object.entries(ENUMS).map(
+const constants = Object.entries({
+    ...limits,
+    ...FILE_LIMITS,
+    ...RECORDER_CONSTANTS,
+    NONE,
+    STATUS_LENGTH,
+}).map(([name, value]) => `inline constexpr int ${formatConstantName(name)} = ${value};`);
+const enums = Object.entries({ ...ENUMS, JobError: JOB_ERRORS }).map(
     ([name, values]) =>
         `enum class ${name} : std::uint8_t { ${values.map(capitalizeWord).join(', ')} };`,
 );
@@ -73,8 +82,9 @@ const sections = [
     constants.join('\n'),
     enums.join('\n'),
     `namespace status {\n${statusOffsets.join('\n')}\n} // namespace status`,
-    formatMessages('Command', COMMAND_LAYOUTS),
-    formatMessages('Event', EVENT_LAYOUTS),
+    formatMessages('command', 'Command', COMMAND_LAYOUTS),
+    formatMessages('event', 'Event', EVENT_LAYOUTS),
+    formatMessages('job', 'JobArguments', JOB_LAYOUTS),
     '} // namespace beatslate',
 ];
 writeFileSync(OUTPUT_PATH, `${sections.join('\n\n')}\n`);
