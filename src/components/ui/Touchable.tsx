@@ -1,0 +1,83 @@
+import { useTheme } from '@/hooks/useTheme';
+import { createActivationProps } from '@/utils/inputProps';
+import { useState } from 'react';
+import { View, type ViewProps } from 'react-native';
+import { Gesture, GestureDetector, PointerType } from 'react-native-gesture-handler';
+import { triggerHaptic } from './haptics';
+
+const MAX_TAP_DISTANCE = 14;
+const MAX_TAP_DURATION_MS = 60_000;
+
+export interface TouchableProps extends ViewProps {
+    onPress?: () => void;
+    /** Called on touch-down, for actions whose timing matters. */
+    onPressIn?: () => void;
+    /** Replaces `onPress` after 500 ms. */
+    onLongPress?: () => void;
+    disabled?: boolean;
+}
+
+/**
+ * The base of every button. It uses gestures because React Native's Pressable tracks one finger
+ * per screen, and would not respond while another finger holds a pad.
+ */
+export function Touchable({
+    onPress,
+    onPressIn,
+    onLongPress,
+    disabled = false,
+    role = 'button',
+    style,
+    ...viewProps
+}: TouchableProps) {
+    const { tw, colors } = useTheme();
+    const [isPressed, setIsPressed] = useState(false);
+
+    // Keys are left to createActivationProps, which also stops them from reaching the shortcuts.
+    const tap = Gesture.Tap()
+        .runOnJS(true)
+        .enabled(!disabled)
+        .maxDistance(MAX_TAP_DISTANCE)
+        .maxDuration(MAX_TAP_DURATION_MS)
+        .onBegin(({ pointerType }) => {
+            setIsPressed(true);
+            if (pointerType !== PointerType.KEY) onPressIn?.();
+        })
+        .onStart(({ pointerType }) => {
+            if (pointerType === PointerType.KEY) return;
+            triggerHaptic();
+            onPress?.();
+        })
+        .onFinalize(() => setIsPressed(false));
+    const longPress = Gesture.LongPress()
+        .runOnJS(true)
+        .enabled(!disabled)
+        .onStart(() => {
+            triggerHaptic();
+            onLongPress?.();
+        });
+    const activationProps = createActivationProps(() => {
+        onPressIn?.();
+        onPress?.();
+    });
+
+    return (
+        <GestureDetector
+            gesture={onLongPress ? Gesture.Race(longPress, tap) : tap}
+            touchAction="manipulation">
+            <View
+                accessible
+                role={role}
+                aria-disabled={disabled}
+                {...(disabled ? null : activationProps)}
+                {...viewProps}
+                style={[
+                    { outlineColor: colors.primary, cursor: disabled ? 'auto' : 'pointer' },
+                    style,
+                    isPressed && tw`opacity-60`,
+                    disabled && tw`opacity-40`,
+                ]}
+            />
+        </GestureDetector>
+    );
+}

@@ -1,0 +1,33 @@
+import { readPreference, writePreference } from '@/services/preferences';
+import { z } from 'zod';
+import { create } from 'zustand';
+
+const STORAGE_KEY = 'settings';
+
+/** A missing or invalid stored value falls back to its default alone. */
+const settingsSchema = z.object({
+    appearance: z.enum(['dark', 'light', 'system']).catch('dark'),
+    isHapticsEnabled: z.boolean().catch(true),
+    /** Linear gain. */
+    metronomeLevel: z.number().min(0).max(1).catch(0.7),
+    isCountInEnabled: z.boolean().catch(true),
+});
+
+export type Settings = z.infer<typeof settingsSchema>;
+
+export const useSettingsStore = create<Settings>(
+    () => readPreference(STORAGE_KEY, settingsSchema) ?? settingsSchema.parse({}),
+);
+
+export function getSetting<Key extends keyof Settings>(key: Key): Settings[Key] {
+    return useSettingsStore.getState()[key];
+}
+
+export function useSetting<Key extends keyof Settings>(key: Key): Settings[Key] {
+    return useSettingsStore((settings) => settings[key]);
+}
+
+export function updateSettings(changes: Partial<Settings>): void {
+    useSettingsStore.setState(changes);
+    writePreference(STORAGE_KEY, useSettingsStore.getState());
+}
