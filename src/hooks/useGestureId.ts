@@ -1,0 +1,13 @@
+import type { GestureId } from '@/stores/sceneStore';
+import { useEffect, useId } from 'react';
+import { beginGesture, endGesture } from '@/stores/gestureIds';
+
+/**
+ * Groups a control's edits into one undo entry. On the JS thread, pass `getGestureId()` to each
+ * edit of a drag and call `finishGesture()` when the finger lifts.
+ */
+export function useGestureId(): { getGestureId: () => GestureId; finishGesture: () => void } {
+    const ownerId = useId();
+    useEffect(() => () => endGesture(ownerId), [ownerId]);
+    return { getGestureId: () => beginGesture(ownerId), finishGesture: () => endGesture(ownerId) };
+}
