@@ -11,7 +11,9 @@ export type AudioSessionEvent =
     /** A call, an alarm or another app took the output. Its end may never be reported. */
     | 'interruptionBegan'
     | 'interruptionEnded'
-    | 'headphonesDisconnected';
+    | 'headphonesDisconnected'
+    /** The route changed, and the open stream may not have been told (Android 9). */
+    | 'outputInvalidated';
 
 /** The operating system's side of audio. It reports and obeys; `audioLifecycle` decides. */
 export interface AudioSession {
