@@ -1,4 +1,4 @@
-import type { EngineHost } from '@engine/EngineHost';
+import type { EngineHost, FileUri } from '@engine/EngineHost';
 import type { AdBanner } from './ads/AdBanner';
 import type { AudioSession } from './audio-session/AudioSession';
 import type { CatalogueClient } from './catalogue/CatalogueClient';
@@ -10,6 +10,8 @@ export interface Services {
     engineHost: EngineHost;
     audioSession: AudioSession;
     fileStore: FileStore;
+    /** Resolves to null if the app ships no sound with this hash. */
+    resolveBundledAudioUri: (hash: string) => Promise<FileUri | null>;
     entitlements: Entitlements;
     catalogueClient: CatalogueClient;
     AdBanner: AdBanner;

@@ -29,7 +29,7 @@ function applyStoreAnswer(isFull: boolean): void {
     writeCachedIsFull(isFull);
 }
 
-export async function refreshEdition(): Promise<void> {
+async function refreshEdition(): Promise<void> {
     const requestRevision = ++revision;
     try {
         const isFull = await getServices().entitlements.isFull();
@@ -39,20 +39,43 @@ export async function refreshEdition(): Promise<void> {
     }
 }
 
-export async function purchaseFullEdition(): Promise<PurchaseOutcome> {
-    const outcome = await getServices().entitlements.purchase();
+/** What to tell the user about a purchase or a restore. */
+export interface StoreMessage {
+    message: string;
+    isError: boolean;
+}
+
+const PURCHASE_MESSAGES: Record<PurchaseOutcome, string> = {
+    purchased: 'Purchase complete.',
+    cancelled: 'Purchase cancelled.',
+    pending:
+        'Your purchase is waiting for approval. The full version unlocks when it goes through.',
+};
+
+export async function purchaseFullEdition(): Promise<StoreMessage> {
+    const outcome = await getServices()
+        .entitlements.purchase()
+        .catch(() => null);
+    if (outcome === null) {
+        return { message: 'The purchase did not go through. Try again.', isError: true };
+    }
     if (outcome === 'purchased') applyStoreAnswer(true);
-    return outcome;
+    return { message: PURCHASE_MESSAGES[outcome], isError: false };
 }
 
-/** Resolves to whether the store found a purchase. */
-export async function restoreFullEdition(): Promise<boolean> {
-    const isFull = await getServices().entitlements.restore();
+export async function restoreFullEdition(): Promise<StoreMessage> {
+    const isFull = await getServices()
+        .entitlements.restore()
+        .catch(() => null);
+    if (isFull === null) {
+        return { message: 'The store could not be reached. Try again.', isError: true };
+    }
     applyStoreAnswer(isFull);
-    return isFull;
+    const message = isFull ? 'Purchase restored.' : 'No purchase was found for this store account.';
+    return { message, isError: false };
 }
 
-export function startEditionSync(): Unsubscribe {
+export function startEditionSync(): void {
     void refreshEdition();
-    return getServices().entitlements.subscribeToChanges(() => void refreshEdition());
+    getServices().entitlements.subscribeToChanges(() => void refreshEdition());
 }
