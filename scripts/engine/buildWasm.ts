@@ -28,6 +28,8 @@ async function buildWasm() {
         ...TARGET_FLAGS,
         '-mexec-model=reactor',
         '-Wl,--strip-all,--stack-first,-z,stack-size=1048576',
+        // 2 GB, so that every pointer is positive in JavaScript.
+        '-Wl,--max-memory=2147483648',
         ...objectPaths,
         '-o',
         `${WEB_HOST_DIRECTORY}/engine.wasm`,
