@@ -15,7 +15,7 @@ export type AudioSessionEvent =
     /** The route changed, and the open stream may not have been told (Android 9). */
     | 'outputInvalidated';
 
-/** The operating system's side of audio. It reports and obeys; `audioLifecycle` decides. */
+/** The operating system's side of audio. It reports and obeys; `audioPolicy` decides. */
 export interface AudioSession {
     getMicrophonePermission(): Promise<MicrophonePermission>;
     /** Prompts unless the user has already decided. */
