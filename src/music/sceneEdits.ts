@@ -43,3 +43,14 @@ export function updatePattern(
         patterns: updateItem(patterns, variationIndex, changes),
     }));
 }
+
+/** Empties the pads that hold this audio file. Their steps and levels stay. */
+export function removeSound(scene: Scene, hash: string): Scene {
+    return scene.pads.reduce(
+        (edited, pad, padIndex) =>
+            pad.sample?.hash === hash
+                ? updatePad(edited, padIndex, { name: '', sample: null })
+                : edited,
+        scene,
+    );
+}

@@ -1,16 +1,12 @@
-import { MAX_BPM, MIN_BPM } from '@engine/protocol/limits';
+import { clampBpm } from './tempo';
 
 const MAX_INTERVAL_COUNT = 4;
 const RESET_GAP_MS = 2000;
 
-export function clampBpm(bpm: number): number {
-    return Math.min(MAX_BPM, Math.max(MIN_BPM, bpm));
-}
-
 /** Returns the tap times that count towards the tempo after a tap at `timeMs`. */
 export function appendTap(tapTimesMs: readonly number[], timeMs: number): number[] {
     const previousTimeMs = tapTimesMs.at(-1) ?? -Infinity;
-    if (timeMs - previousTimeMs >= RESET_GAP_MS) return [timeMs];
+    if (Math.abs(timeMs - previousTimeMs) >= RESET_GAP_MS) return [timeMs];
     return [...tapTimesMs.slice(-MAX_INTERVAL_COUNT), timeMs];
 }
 

@@ -1,0 +1,78 @@
+import type { PlayMode } from '@engine/protocol/enums';
+import { getBarsSeconds, getSelectionSeconds, isAtLeastOneBar, setSampleKind } from './loops';
+import { createEmptyPad, type Pad } from './pad';
+import { hasSteps, type Pattern } from './pattern';
+import { createSample, type Sample, type Sound } from './sample';
+import type { Scene } from './scene';
+import { updatePad } from './sceneEdits';
+
+/** A loop that was trimmed on import ends before its file does. */
+function createPadSample(sound: Sound): Sample {
+    const sample = createSample(sound);
+    if (sound.bars === null || sound.sourceBpm === null) return sample;
+    const loopFrames = Math.round(getBarsSeconds(sound.bars, sound.sourceBpm) * sound.sampleRate);
+    return { ...sample, endFrame: Math.min(sound.frames, loopFrames) };
+}
+
+/** A pad keeps its modes while it holds steps or the same kind of sound. */
+function chooseModes(pad: Pad, sound: Sound): Partial<Pad> {
+    if (pad.sample?.kind === sound.kind || pad.patterns.some(hasSteps)) return {};
+    return sound.kind === 'loop'
+        ? { playMode: 'loop', startMode: 'nextBar' }
+        : { playMode: 'oneShot', startMode: 'instant' };
+}
+
+function removeSliceIds(pattern: Pattern): Pattern {
+    if (pattern.steps.every((step) => step.sliceId === null)) return pattern;
+    return { ...pattern, steps: pattern.steps.map((step) => ({ ...step, sliceId: null })) };
+}
+
+export function assignSound(scene: Scene, padIndex: number, sound: Sound): Scene {
+    return updatePad(scene, padIndex, (pad) => ({
+        ...chooseModes(pad, sound),
+        name: '',
+        sample: createPadSample(sound),
+        patterns: pad.patterns.map(removeSliceIds),
+    }));
+}
+
+/** Loop mode turns a sample of about a bar or more into a loop, unless the pad loops its steps. */
+export function setPlayMode(scene: Scene, padIndex: number, playMode: PlayMode): Scene {
+    return updatePad(scene, padIndex, ({ sample, patterns }) => {
+        const becomesLoop =
+            sample &&
+            playMode === 'loop' &&
+            !patterns.some(hasSteps) &&
+            isAtLeastOneBar(getSelectionSeconds(sample), sample.sourceBpm ?? scene.bpm);
+        return {
+            playMode,
+            sample: becomesLoop ? setSampleKind(sample, 'loop', scene.bpm) : sample,
+        };
+    });
+}
+
+export function clearPad(scene: Scene, padIndex: number): Scene {
+    return updatePad(scene, padIndex, ({ color }) => ({ ...createEmptyPad(padIndex), color }));
+}
+
+export function copyPad(scene: Scene, sourceIndex: number, targetIndex: number): Scene {
+    return updatePad(scene, targetIndex, scene.pads[sourceIndex]);
+}
+
+/** Sections follow the pads, so the song sounds the same afterwards. */
+export function swapPads(scene: Scene, firstIndex: number, secondIndex: number): Scene {
+    const swappedIndexes = { [firstIndex]: secondIndex, [secondIndex]: firstIndex };
+    const swapIndex = (padIndex: number) => swappedIndexes[padIndex] ?? padIndex;
+    const swapItems = <T>(items: T[]) => items.map((_, padIndex) => items[swapIndex(padIndex)]);
+    return {
+        ...scene,
+        pads: swapItems(scene.pads),
+        activePadIndexes: scene.activePadIndexes.map(swapIndex),
+        sections: scene.sections.map((section) => ({
+            ...section,
+            activePadIndexes: section.activePadIndexes.map(swapIndex),
+            mutedPadIndexes: section.mutedPadIndexes.map(swapIndex),
+            variationIndexes: swapItems(section.variationIndexes),
+        })),
+    };
+}

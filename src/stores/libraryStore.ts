@@ -1,0 +1,95 @@
+import type { Sound } from '@/music/sample';
+import { registerAudioUser } from '@/services/audio-files/garbageCollection';
+import {
+    createLibrarySound,
+    type LibrarySound,
+    readLibraryIndex,
+    writeLibraryIndex,
+} from '@/services/library/libraryIndex';
+import { createTaskQueue } from '@/utils/taskQueue';
+import { create } from 'zustand';
+import { getIsFullEdition, subscribeToEdition } from './editionStore';
+
+interface LibraryState {
+    loadState: 'loading' | 'ready' | 'failed';
+    sounds: LibrarySound[];
+}
+
+export const useLibraryStore = create<LibraryState>(() => ({ loadState: 'loading', sounds: [] }));
+
+const enqueueTask = createTaskQueue();
+
+function clearTemporaryMarks(sounds: LibrarySound[]): LibrarySound[] {
+    if (!sounds.some((sound) => sound.isTemporary)) return sounds;
+    return sounds.map((sound) => ({ ...sound, isTemporary: false }));
+}
+
+/** Reads the index on first use. Marked takes in it are from an earlier run of the demo. */
+async function readSounds(): Promise<LibrarySound[]> {
+    const { loadState, sounds: cachedSounds } = useLibraryStore.getState();
+    if (loadState === 'ready') return cachedSounds;
+    try {
+        const storedSounds = await readLibraryIndex();
+        const sounds = storedSounds.filter((sound) => !sound.isTemporary || getIsFullEdition());
+        useLibraryStore.setState({ loadState: 'ready', sounds });
+        return sounds;
+    } catch (error) {
+        useLibraryStore.setState({ loadState: 'failed' });
+        throw error;
+    }
+}
+
+/** The list changes only once the index is written. An unreadable index is never overwritten. */
+function updateSounds(update: (sounds: LibrarySound[]) => LibrarySound[]): Promise<void> {
+    return enqueueTask(async () => {
+        const previousSounds = await readSounds();
+        const sounds = update(previousSounds);
+        if (sounds === previousSounds) return;
+        await writeLibraryIndex(sounds);
+        useLibraryStore.setState({ sounds });
+    });
+}
+
+/** Never rejects: a failed read shows in `loadState`, and the next start repeats a failed write. */
+export function loadLibrary(): Promise<void> {
+    const keepTakesIfFull = (sounds: LibrarySound[]) =>
+        getIsFullEdition() ? clearTemporaryMarks(sounds) : sounds;
+    return updateSounds(keepTakesIfFull).catch(() => undefined);
+}
+
+export function startLibrary(): Promise<void> {
+    registerAudioUser('library', async () =>
+        (await enqueueTask(readSounds)).map(({ hash }) => hash),
+    );
+    subscribeToEdition(() => void loadLibrary());
+    return loadLibrary();
+}
+
+/** A sound replaces the entry for the same audio file, but never makes a lasting one temporary. */
+export function addLibrarySounds(newSounds: Sound[], { isTemporary = false } = {}): Promise<void> {
+    return updateSounds((sounds) => {
+        const lastingHashes = new Set(sounds.flatMap((old) => (old.isTemporary ? [] : old.hash)));
+        const soundsByHash = new Map(newSounds.map((sound) => [sound.hash, sound]));
+        const entries = [...soundsByHash.values()].map((sound) =>
+            createLibrarySound({
+                ...sound,
+                isTemporary: isTemporary && !lastingHashes.has(sound.hash),
+            }),
+        );
+        return [...entries, ...sounds.filter((sound) => !soundsByHash.has(sound.hash))];
+    });
+}
+
+export function addLibrarySound(sound: Sound, options?: { isTemporary: boolean }): Promise<void> {
+    return addLibrarySounds([sound], options);
+}
+
+export function renameLibrarySound(hash: string, name: string): Promise<void> {
+    return updateSounds((sounds) =>
+        sounds.map((sound) => (sound.hash === hash ? { ...sound, name } : sound)),
+    );
+}
+
+export function removeLibrarySound(hash: string): Promise<void> {
+    return updateSounds((sounds) => sounds.filter((sound) => sound.hash !== hash));
+}
