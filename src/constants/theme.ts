@@ -90,5 +90,17 @@ function createPadPalettes(scheme: ColorScheme): Record<PadColor, PadPalette> {
 
 export const PAD_PALETTES = { dark: createPadPalettes('dark'), light: createPadPalettes('light') };
 
+/** `locked` is the fill of a key outside the locked scale. */
+export const PIANO_COLORS = {
+    dark: {
+        white: { fill: '#E4E4E7', locked: '#52525B', text: '#3F3F46' },
+        black: { fill: '#3F3F46', locked: '#121214', text: '#FFFFFF' },
+    },
+    light: {
+        white: { fill: '#E4E4E7', locked: '#F7F7F8', text: '#3F3F46' },
+        black: { fill: '#27272A', locked: '#D4D4D8', text: '#FFFFFF' },
+    },
+};
+
 /** In points. */
 export const TOUCH_TARGET_SIZE = 44;

@@ -21,3 +21,7 @@ export function beginGesture(ownerId: string): GestureId {
 export function endGesture(ownerId: string): void {
     activeOwnerIds.delete(ownerId);
 }
+
+export function isGestureInProgress(): boolean {
+    return activeOwnerIds.size > 0;
+}

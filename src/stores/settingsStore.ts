@@ -10,6 +10,7 @@ const settingsSchema = z.object({
     isHapticsEnabled: z.boolean().catch(true),
     /** Linear gain. */
     metronomeLevel: z.number().min(0).max(1).catch(0.7),
+    metronomeMode: z.enum(['off', 'recording', 'always']).catch('recording'),
     isCountInEnabled: z.boolean().catch(true),
 });
 
