@@ -1,7 +1,9 @@
 /** Immutable WAV files, named by the SHA-256 of their bytes. */
+import { runInTemporaryDirectory } from '@/services/files/temporaryFiles';
 import { getServices } from '@/services/services';
 import { createTaskQueue } from '@/utils/taskQueue';
-import type { FileUri } from '@engine/EngineHost';
+import type { FileUri, JobOptions } from '@engine/EngineHost';
+import { type HashedWavInfo, importWav } from '@engine/jobs/wavJobs';
 import { AUDIO_DIRECTORY, getAudioPath } from './audioPaths';
 import { retainAudioFile, suspendAudioCollection } from './garbageCollection';
 
@@ -37,4 +39,36 @@ export function adoptAudioFile(sourcePath: string, hash: string): Promise<void> 
     };
     retainAudioFile(hash);
     return suspendAudioCollection(() => enqueueMove(moveUnlessStored));
+}
+
+/** Validates the WAV at `uri` and stores a copy. Rejects with JobError, leaving no file. */
+export function addAudioFile(uri: FileUri, options?: JobOptions): Promise<HashedWavInfo> {
+    const { engineHost, fileStore } = getServices();
+    return runInTemporaryDirectory(async (directory) => {
+        const copyPath = `${directory}/import.wav`;
+        const wavInfo = await importWav(engineHost, uri, fileStore.resolveUri(copyPath), options);
+        await adoptAudioFile(copyPath, wavInfo.hash);
+        return wavInfo;
+    });
+}
+
+export async function listUnstoredHashes(hashes: string[]): Promise<string[]> {
+    const { fileStore } = getServices();
+    const areStored = await Promise.all(
+        hashes.map((hash) => fileStore.hasFile(getAudioPath(hash))),
+    );
+    return hashes.filter((_, index) => !areStored[index]);
+}
+
+/**
+ * Stores those of `hashes` that exist only in the app's bundle, which an update may change. A file
+ * that is missing altogether is skipped, so that it does not keep the user from saving.
+ */
+export async function storeBundledAudio(hashes: string[], options: JobOptions = {}): Promise<void> {
+    const unstoredHashes = await listUnstoredHashes(hashes);
+    for (const [index, hash] of unstoredHashes.entries()) {
+        const uri = await getServices().resolveBundledAudioUri(hash);
+        if (uri !== null) await addAudioFile(uri, { signal: options.signal });
+        options.onProgress?.((index + 1) / unstoredHashes.length);
+    }
 }
