@@ -1,0 +1,32 @@
+import { useTheme } from '@/hooks/useTheme';
+import { clampValue } from '@/utils/valueRange';
+import { type StyleProp, View, type ViewStyle } from 'react-native';
+import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
+
+const RANGE_DB = 48;
+
+interface LevelMeterProps {
+    /** A linear peak level. */
+    level: SharedValue<number>;
+    color: string;
+    style: StyleProp<ViewStyle>;
+}
+
+/** A vertical bar on a decibel scale. It moves on the UI thread, without a render. */
+export function LevelMeter({ level, color, style }: LevelMeterProps) {
+    const { tw } = useTheme();
+    const barStyle = useAnimatedStyle(() => ({
+        transform: [{ scaleY: clampValue(1 + (20 * Math.log10(level.get())) / RANGE_DB, 0, 1) }],
+    }));
+    return (
+        <View style={[tw`w-1 overflow-hidden rounded-full bg-ground`, style]}>
+            <Animated.View
+                style={[
+                    tw`flex-1`,
+                    { backgroundColor: color, transformOrigin: 'bottom' },
+                    barStyle,
+                ]}
+            />
+        </View>
+    );
+}

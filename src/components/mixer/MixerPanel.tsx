@@ -1,0 +1,71 @@
+import { Card } from '@/components/ui/Card';
+import { useMeasuredSize } from '@/hooks/useMeasuredSize';
+import { useTheme } from '@/hooks/useTheme';
+import { PAD_INDEXES } from '@/music/padMask';
+import { getSelectedPadIndex } from '@/stores/selectionStore';
+import { splitIntoGroups } from '@/utils/groups';
+import { useState } from 'react';
+import { type StyleProp, View, type ViewStyle } from 'react-native';
+import { BankTabs } from './BankTabs';
+import { ChannelStrip } from './ChannelStrip';
+import { KnobPageButton } from './KnobPageButton';
+import { MasterStrip } from './MasterStrip';
+import { MASTER_WIDTH, PANEL_GAP, planMixerLayout } from './mixerLayout';
+
+function MixerControls({ width, height }: { width: number; height: number }) {
+    const { tw } = useTheme();
+    // A pad rather than a bank index, which would mean other pads after a rotation.
+    const [visiblePadIndex, setVisiblePadIndex] = useState(getSelectedPadIndex);
+    const [requestedPageIndex, setRequestedPageIndex] = useState(0);
+    const { bankSize, columnCount, isShort, knobPages } = planMixerLayout(width, height);
+    const banks = splitIntoGroups(PAD_INDEXES, bankSize);
+    const selectedBank = banks[Math.floor(visiblePadIndex / bankSize)];
+    const pageIndex = requestedPageIndex % knobPages.length;
+    const gapStyle = { gap: PANEL_GAP };
+    return (
+        <View style={[tw`flex-1 flex-row`, gapStyle]}>
+            <View style={[tw`flex-1`, isShort && tw`flex-row`, gapStyle]}>
+                {banks.length > 1 && (
+                    <BankTabs
+                        banks={banks}
+                        selectedBank={selectedBank}
+                        isVertical={isShort}
+                        onSelect={(bank) => setVisiblePadIndex(bank[0])}
+                    />
+                )}
+                {splitIntoGroups(selectedBank, columnCount).map((padIndexes, rowIndex) => (
+                    <Card key={rowIndex} style={tw`flex-1 flex-row p-0`}>
+                        {padIndexes.map((padIndex) => (
+                            <ChannelStrip
+                                key={padIndex}
+                                padIndex={padIndex}
+                                knobs={knobPages[pageIndex]}
+                                isShort={isShort}
+                            />
+                        ))}
+                    </Card>
+                ))}
+            </View>
+            <View style={[{ width: MASTER_WIDTH }, gapStyle]}>
+                {knobPages.length > 1 && (
+                    <KnobPageButton
+                        pages={knobPages}
+                        pageIndex={pageIndex}
+                        onChange={setRequestedPageIndex}
+                    />
+                )}
+                <MasterStrip />
+            </View>
+        </View>
+    );
+}
+
+/** The pads' strips and the master, arranged for the room that `style` gives. */
+export function MixerPanel({ style }: { style: StyleProp<ViewStyle> }) {
+    const { width, height, onLayout } = useMeasuredSize();
+    return (
+        <View role="region" aria-label="Mixer" onLayout={onLayout} style={style}>
+            {width > 0 && <MixerControls width={width} height={height} />}
+        </View>
+    );
+}

@@ -1,0 +1,34 @@
+import { Fader } from '@/components/ui/Fader';
+import type { ValueControlProps } from '@/components/ui/useValueControl';
+import { useTheme } from '@/hooks/useTheme';
+import type { ReactNode } from 'react';
+
+type VolumeFaderProps = Pick<ValueControlProps, 'label' | 'value' | 'defaultValue' | 'onChange'> & {
+    /** The meters. */
+    children: ReactNode;
+};
+
+/** Short enough for a strip of 44 points. */
+function formatVolume(volume: number): string {
+    if (volume === 0) return 'Off';
+    const attenuationDb = Math.round(-20 * Math.log10(volume));
+    return attenuationDb === 0 ? '0 dB' : `−${attenuationDb} dB`;
+}
+
+export function VolumeFader(props: VolumeFaderProps) {
+    const { tw, colors } = useTheme();
+    return (
+        <Fader
+            orientation="vertical"
+            min={0}
+            max={1}
+            step={0.001}
+            keyStep={0.05}
+            exponent={2}
+            color={colors.secondary}
+            formatValue={formatVolume}
+            style={tw`flex-1`}
+            {...props}
+        />
+    );
+}
