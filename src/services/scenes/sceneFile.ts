@@ -1,5 +1,6 @@
 /** Portable `.beatslate` files. The host is a parameter, so that scripts and the server can call. */
 import { listSceneHashes, type Scene } from '@/music/scene';
+import { exceedsSceneLimit } from '@/music/sceneLimits';
 import type { FileUri, JobOptions } from '@engine/EngineHost';
 import {
     extractContainer,
@@ -32,6 +33,9 @@ export async function readSceneFile(host: JobHost, uri: FileUri): Promise<Scene>
     const { manifest, entries } = await readContainerIndex(host, uri).catch(throwAsSceneFileError);
     const scene = parseSceneDocument(manifest);
     checkSounds(scene, entries);
+    if (exceedsSceneLimit(scene)) {
+        throw new SceneFileError('Its sounds need more than the limit of 512 MB of memory.');
+    }
     return scene;
 }
 

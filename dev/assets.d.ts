@@ -1,0 +1,4 @@
+declare module '*.beatslate' {
+    const assetModule: number;
+    export default assetModule;
+}

@@ -1,0 +1,1 @@
+export { SceneMenu as default } from '@/components/scenes/SceneMenu';

@@ -1,0 +1,1 @@
+export { SceneBrowser as default } from '@/components/scenes/SceneBrowser';

@@ -1,0 +1,46 @@
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { useTheme } from '@/hooks/useTheme';
+import { summarizeScene } from '@/services/scenes/sceneSummary';
+import { useIsFullEdition } from '@/stores/editionStore';
+import { saveScene, saveSceneAs } from '@/stores/sceneSaving';
+import { selectHasUnsavedEdits, useScene, useSceneStore } from '@/stores/sceneStore';
+import { View } from 'react-native';
+import { formatBpm } from './sceneText';
+import { SceneThumbnail } from './SceneThumbnail';
+
+export function OpenSceneCard() {
+    const { tw } = useTheme();
+    const { name, bpm, pads } = summarizeScene(useScene((scene) => scene));
+    const hasUnsavedEdits = useSceneStore(selectHasUnsavedEdits);
+    const lockIcon = useIsFullEdition() ? undefined : 'lock-closed';
+    return (
+        <Card style={tw`mx-5 mt-2 gap-4`}>
+            <View style={tw`flex-row items-center gap-4`}>
+                <SceneThumbnail pads={pads} size={68} />
+                <View style={tw`flex-1`}>
+                    <AppText variant="caption" tone={hasUnsavedEdits ? 'accentText' : 'secondary'}>
+                        {hasUnsavedEdits ? 'Open, with unsaved edits' : 'Open now'}
+                    </AppText>
+                    <AppText variant="heading" numberOfLines={2}>
+                        {name}
+                    </AppText>
+                    <AppText variant="detail" tone="secondary">
+                        {formatBpm(bpm)}
+                    </AppText>
+                </View>
+            </View>
+            <View style={tw`flex-row gap-2`}>
+                <Button label="Save" icon={lockIcon} style={tw`flex-1`} onPress={saveScene} />
+                <Button
+                    label="Save As"
+                    icon={lockIcon}
+                    variant="secondary"
+                    style={tw`flex-1`}
+                    onPress={saveSceneAs}
+                />
+            </View>
+        </Card>
+    );
+}

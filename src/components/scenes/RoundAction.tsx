@@ -1,0 +1,47 @@
+import { AppText } from '@/components/ui/AppText';
+import { Icon, type IconName } from '@/components/ui/Icon';
+import { Touchable, type TouchableProps } from '@/components/ui/Touchable';
+import { useTheme } from '@/hooks/useTheme';
+import { View } from 'react-native';
+
+interface RoundActionProps extends TouchableProps {
+    label: string;
+    icon: IconName;
+    isAccent?: boolean;
+    /** Marks an action that the demo gates. */
+    isLocked?: boolean;
+}
+
+export function RoundAction({
+    label,
+    icon,
+    isAccent = false,
+    isLocked = false,
+    ...touchableProps
+}: RoundActionProps) {
+    const { tw, colors } = useTheme();
+    return (
+        <Touchable
+            aria-label={label}
+            accessibilityHint={isLocked ? 'Needs the full version' : undefined}
+            style={tw`flex-1 items-center gap-1.5 rounded-2xl py-1`}
+            {...touchableProps}>
+            <View
+                style={[
+                    tw`h-13 w-13 items-center justify-center rounded-full`,
+                    isAccent ? tw`bg-accent` : tw`bg-raised`,
+                ]}>
+                <Icon name={icon} size={22} color={isAccent ? colors.onAccent : colors.primary} />
+                {isLocked && (
+                    <View
+                        style={tw`absolute -bottom-0.5 -right-1 h-5.5 w-5.5 items-center justify-center rounded-full border-2 border-surface bg-primary`}>
+                        <Icon name="lock-closed" size={10} color={colors.ground} />
+                    </View>
+                )}
+            </View>
+            <AppText variant="caption" isCompact style={tw`text-center`}>
+                {label}
+            </AppText>
+        </Touchable>
+    );
+}

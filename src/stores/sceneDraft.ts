@@ -1,0 +1,44 @@
+/** Keeps the full version's unsaved edits in the recovery draft. */
+import { deleteDraft, writeDraft } from '@/services/scenes/draft';
+import { getServices } from '@/services/services';
+import { getIsFullEdition, subscribeToEdition } from './editionStore';
+import { showNotice } from './noticeStore';
+import { describeFailure } from './scenePrompts';
+import { getSceneSnapshot } from './sceneSnapshot';
+import { selectHasUnsavedEdits, useSceneStore } from './sceneStore';
+
+/** Leaves the write a second of the two seconds of edits that a kill may lose. */
+const DRAFT_DELAY_MS = 1000;
+
+let timer: ReturnType<typeof setTimeout> | undefined;
+let hasReportedFailure = false;
+
+/** Makes the draft match the open scene now. Never rejects. */
+export async function syncDraft(): Promise<void> {
+    clearTimeout(timer);
+    timer = undefined;
+    try {
+        if (!selectHasUnsavedEdits(useSceneStore.getState())) await deleteDraft();
+        else if (getIsFullEdition()) await writeDraft(getSceneSnapshot());
+        hasReportedFailure = false;
+    } catch (error) {
+        if (hasReportedFailure) return;
+        hasReportedFailure = true;
+        const message = `Your edits are not being backed up. ${describeFailure(error)}`;
+        showNotice(message, { isError: true });
+    }
+}
+
+// Throttled rather than debounced, so that a long gesture is written while it lasts.
+function scheduleSync(): void {
+    timer ??= setTimeout(() => void syncDraft(), DRAFT_DELAY_MS);
+}
+
+export function startDraftSync(): void {
+    useSceneStore.subscribe(scheduleSync);
+    subscribeToEdition(scheduleSync);
+    // Timers stop in the background, where the system may end the app without notice.
+    getServices().audioSession.subscribeToEvents((event) => {
+        if (event === 'enteredBackground' && timer !== undefined) void syncDraft();
+    });
+}
