@@ -1,0 +1,1 @@
+export { PlayOptionsSheet as default } from '@/components/sequencer/PlayOptionsSheet';

@@ -1,0 +1,44 @@
+import { createStep, EMPTY_PATTERN, type Pattern } from '@/music/pattern';
+import { getStep } from '@/music/patternEdits';
+import { createEmptyScene, type Scene } from '@/music/scene';
+import type { PlayedNote } from '@/music/stepRecording';
+import { getSelectedPattern } from '@/music/tracks';
+
+export const EMPTY_SCENE = createEmptyScene({
+    id: 'test',
+    name: 'Test',
+    createdAt: new Date(0).toISOString(),
+});
+
+/** One character per step: `x` is on and `.` is off. */
+export function parsePattern(text: string): Pattern {
+    const steps = [...text].flatMap((symbol, index) => (symbol === 'x' ? [createStep(index)] : []));
+    return { ...EMPTY_PATTERN, length: text.length, steps };
+}
+
+export function formatPattern(pattern: Pattern): string {
+    return Array.from({ length: pattern.length }, (_, index) =>
+        getStep(pattern, index).on ? 'x' : '.',
+    ).join('');
+}
+
+export function formatTrack(scene: Scene, padIndex: number): string {
+    return formatPattern(getSelectedPattern(scene.pads[padIndex]));
+}
+
+export function createPlayedNote(overrides: Partial<PlayedNote>): PlayedNote {
+    return {
+        padIndex: 0,
+        note: 60,
+        velocity: 100,
+        isKey: false,
+        isRepeat: false,
+        timeSeconds: 0,
+        isClockRunning: true,
+        positionBeats: 0,
+        variationIndex: 0,
+        stepIndex: 0,
+        stepOffset: 0,
+        ...overrides,
+    };
+}
