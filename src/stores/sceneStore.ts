@@ -14,6 +14,8 @@ interface SceneState {
     undoStack: Scene[];
     redoStack: Scene[];
     lastGestureId: GestureId | null;
+    /** Counts replaceScene() calls, which tells opening a scene from editing one. */
+    openCount: number;
 }
 
 const INITIAL_SCENE = createEmptyScene({
@@ -28,6 +30,7 @@ export const useSceneStore = create<SceneState>(() => ({
     undoStack: [],
     redoStack: [],
     lastGestureId: null,
+    openCount: 0,
 }));
 
 export function getScene(): Scene {
@@ -102,6 +105,7 @@ export function replaceScene(scene: Scene, { isSaved = true } = {}): void {
         undoStack: [],
         redoStack: [],
         lastGestureId: null,
+        openCount: useSceneStore.getState().openCount + 1,
     });
 }
 
