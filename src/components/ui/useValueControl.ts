@@ -10,15 +10,14 @@ import {
 } from '@/utils/valueRange';
 import { useEffect, useState } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
-import { Gesture, PointerType } from 'react-native-gesture-handler';
+import { Gesture } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { createAdjustableProps } from './adjustableProps';
-import { triggerHaptic } from './haptics';
+import { createResetGesture } from './resetGesture';
 
 /** In points. A shorter movement still counts as a tap. */
 const DRAG_THRESHOLD = 4;
-const MAX_DOUBLE_TAP_DELAY_MS = 400;
 
 export interface ValueControlProps extends ValueRange {
     label: string;
@@ -94,24 +93,13 @@ export function useValueControl(props: ValueControlProps, { axis, travel }: Drag
     if (axis !== 'y') pan.activeOffsetX([-DRAG_THRESHOLD, DRAG_THRESHOLD]);
     if (axis !== 'x') pan.activeOffsetY([-DRAG_THRESHOLD, DRAG_THRESHOLD]);
 
-    const doubleTap = Gesture.Tap()
-        .runOnJS(true)
-        .enabled(!disabled)
-        .numberOfTaps(2)
-        .maxDelay(MAX_DOUBLE_TAP_DELAY_MS)
-        .onStart(({ pointerType }) => {
-            if (pointerType === PointerType.KEY) return;
-            triggerHaptic();
-            resetValue();
-        });
-
     const valueText = props.formatValue(value);
     return {
         fraction,
         /** Where the fill starts: the centre of a bipolar range, else its low end. */
         originFraction: min < 0 && max > 0 ? convertValueToFraction(0, range) : 0,
         valueText,
-        gesture: Gesture.Race(pan, doubleTap),
+        gesture: Gesture.Race(pan, createResetGesture(resetValue).enabled(!disabled)),
         adjustableProps: createAdjustableProps({
             label: props.spokenLabel ?? props.label,
             valueText,
