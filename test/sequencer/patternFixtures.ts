@@ -1,14 +1,11 @@
 import { createStep, EMPTY_PATTERN, type Pattern } from '@/music/pattern';
 import { getStep } from '@/music/patternEdits';
-import { createEmptyScene, type Scene } from '@/music/scene';
+import type { Scene } from '@/music/scene';
 import type { PlayedNote } from '@/music/stepRecording';
 import { getSelectedPattern } from '@/music/tracks';
+import { createTestScene } from '../support/testScenes';
 
-export const EMPTY_SCENE = createEmptyScene({
-    id: 'test',
-    name: 'Test',
-    createdAt: new Date(0).toISOString(),
-});
+export const EMPTY_SCENE = createTestScene([]);
 
 /** One character per step: `x` is on and `.` is off. */
 export function parsePattern(text: string): Pattern {

@@ -43,7 +43,7 @@ export function Button({
             aria-busy={isLoading}
             disabled={disabled || isLoading}
             style={[
-                tw`flex-row items-center justify-center gap-2 rounded-full py-2 ${classes}`,
+                tw.style('flex-row items-center justify-center gap-2 rounded-full py-2', classes),
                 isLarge ? tw`min-h-13 px-6` : tw`min-h-11 px-4`,
                 style,
             ]}

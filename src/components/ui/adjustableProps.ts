@@ -1,5 +1,5 @@
 import { createKeyProps } from '@/utils/inputProps';
-import type { ViewProps } from 'react-native';
+import { Platform, type ViewProps } from 'react-native';
 
 type Axis = 'x' | 'y';
 
@@ -11,6 +11,10 @@ const KEY_ADJUSTMENTS: Record<string, [stepCount: number, axis: Axis] | undefine
     PageUp: [10, 'y'],
     PageDown: [-10, 'y'],
 };
+
+// iOS derives its adjustable trait only from `accessibilityRole`, and `role` would override that.
+const ROLE_PROPS: ViewProps =
+    Platform.OS === 'web' ? { role: 'slider' } : { accessibilityRole: 'adjustable' };
 
 const RESET_KEYS = ['Backspace', 'Delete'];
 
@@ -37,7 +41,7 @@ export function createAdjustableProps({
 }: AdjustableOptions): ViewProps {
     const valueProps: ViewProps = {
         accessible: true,
-        role: 'slider',
+        ...ROLE_PROPS,
         'aria-label': label,
         'aria-disabled': disabled,
         // A percentage, because phones accept only integers here.
