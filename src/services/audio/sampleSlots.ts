@@ -1,11 +1,14 @@
 /** The engine's sample slots, shared by hash among the scene, previews and recordings. */
 import { resolveAudioUri } from '@/services/audio-files/audioFiles';
 import { getServices } from '@/services/services';
+import type { FileUri } from '@engine/EngineHost';
 import { JobError } from '@engine/jobs/JobError';
 import { loadSample } from '@engine/jobs/wavJobs';
 import { NONE } from '@engine/protocol/fields';
 import { SAMPLE_SLOT_COUNT } from '@engine/protocol/limits';
 import { sendCommands } from './engine';
+
+type UriResolver = () => Promise<FileUri>;
 
 export interface SampleLease {
     /** Commands may name the slot at once. It is silent until the sample has loaded. */
@@ -17,7 +20,7 @@ export interface SampleLease {
 }
 
 interface CachedSample {
-    hash: string;
+    key: string;
     slot: number;
     leaseCount: number;
     loadError: Promise<Error | null> | null;
@@ -29,12 +32,18 @@ interface CachedSample {
 const cachedSamples = new Map<string, CachedSample>();
 const freeSlots = Array.from({ length: SAMPLE_SLOT_COUNT }, (_, slot) => slot);
 
-/** Keeps an audio file loaded in the engine. Acquiring one that failed to load tries it again. */
-export function acquireSample(hash: string): SampleLease {
-    const sample = cachedSamples.get(hash) ?? createCachedSample(hash);
-    cachedSamples.set(hash, sample);
+/**
+ * Keeps an audio file loaded in the engine. `key` is its hash, or any other unique name if
+ * `resolveUri` is given. Acquiring a file that failed to load tries it again.
+ */
+export function acquireSample(
+    key: string,
+    resolveUri: UriResolver = () => resolveAudioUri(key),
+): SampleLease {
+    const sample = cachedSamples.get(key) ?? createCachedSample(key);
+    cachedSamples.set(key, sample);
     sample.leaseCount++;
-    sample.loadError ??= loadCachedSample(sample);
+    sample.loadError ??= loadCachedSample(sample, resolveUri);
 
     let isReleased = false;
     function release() {
@@ -45,16 +54,19 @@ export function acquireSample(hash: string): SampleLease {
     return { slot: sample.slot, loadError: sample.loadError, release };
 }
 
-function createCachedSample(hash: string): CachedSample {
+function createCachedSample(key: string): CachedSample {
     const slot = freeSlots.shift() ?? NONE;
     const abortController = new AbortController();
-    return { hash, slot, leaseCount: 0, loadError: null, job: null, abortController };
+    return { key, slot, leaseCount: 0, loadError: null, job: null, abortController };
 }
 
-async function loadCachedSample(sample: CachedSample): Promise<Error | null> {
+async function loadCachedSample(
+    sample: CachedSample,
+    resolveUri: UriResolver,
+): Promise<Error | null> {
     const { signal } = sample.abortController;
     try {
-        const uri = await resolveAudioUri(sample.hash);
+        const uri = await resolveUri();
         if (signal.aborted) throw new JobError('cancelled');
         if (sample.slot === NONE) throw new JobError('outOfMemory');
         sample.job = loadSample(getServices().engineHost, uri, sample.slot, { signal });
@@ -68,8 +80,8 @@ async function loadCachedSample(sample: CachedSample): Promise<Error | null> {
     }
 }
 
-async function unloadCachedSample({ hash, slot, job, abortController }: CachedSample) {
-    cachedSamples.delete(hash);
+async function unloadCachedSample({ key, slot, job, abortController }: CachedSample) {
+    cachedSamples.delete(key);
     abortController.abort();
     if (slot === NONE) return;
     // A job can finish before it sees the abort, and must not overwrite the slot's next sample.
