@@ -1,10 +1,10 @@
-import { defineConfig } from '@playwright/test';
+import { defineConfig, type PlaywrightTestConfig } from '@playwright/test';
 import { getLaunchOptions } from './e2e/support/chromium';
 
 const APP_PORT = 8181;
 const CATALOGUE_PORT = 8182;
 
-const TEST_SERVERS = [
+const TEST_SERVERS: PlaywrightTestConfig['webServer'] = [
     {
         command: 'npx tsx server/main.ts',
         env: { HOST: '127.0.0.1', PORT: String(CATALOGUE_PORT) },

@@ -36,6 +36,14 @@ export function assignSound(scene: Scene, padIndex: number, sound: Sound): Scene
     }));
 }
 
+/** Sounds beyond the last empty pad are left out. */
+export function assignSoundsToEmptyPads(scene: Scene, sounds: Sound[]): Scene {
+    return sounds.reduce((edited, sound) => {
+        const padIndex = edited.pads.findIndex((pad) => pad.sample === null);
+        return padIndex < 0 ? edited : assignSound(edited, padIndex, sound);
+    }, scene);
+}
+
 /** Loop mode turns a sample of about a bar or more into a loop, unless the pad loops its steps. */
 export function setPlayMode(scene: Scene, padIndex: number, playMode: PlayMode): Scene {
     return updatePad(scene, padIndex, ({ sample, patterns }) => {

@@ -1,0 +1,1 @@
+export { ImportSheet as default } from '@/components/library/ImportSheet';

@@ -1,0 +1,1 @@
+export { PadSettingsSheet as default } from '@/components/pads/PadSettingsSheet';

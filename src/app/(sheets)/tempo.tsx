@@ -1,0 +1,1 @@
+export { TempoSheet as default } from '@/components/transport/TempoSheet';

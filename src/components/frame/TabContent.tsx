@@ -1,0 +1,44 @@
+import { TransportBar } from '@/components/transport/TransportBar';
+import { BannerSlot } from '@/components/upgrade/BannerSlot';
+import { SwipeContext } from '@/contexts/SwipeContext';
+import { useLayout } from '@/hooks/useLayout';
+import { useTheme } from '@/hooks/useTheme';
+import { TabSlot } from 'expo-router/ui';
+import { View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import Animated from 'react-native-reanimated';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import { TabBar } from './TabBar';
+import { useTabSwipe } from './useTabSwipe';
+
+export function TabContent() {
+    const { tw } = useTheme();
+    const { isLandscape } = useLayout();
+    const { swipeGesture, swipeStyle } = useTabSwipe();
+
+    return (
+        <SafeAreaView style={tw`flex-1 bg-ground`}>
+            <SwipeContext value={swipeGesture}>
+                <GestureDetector gesture={swipeGesture} touchAction="pan-y">
+                    <View style={tw`flex-1 overflow-hidden`}>
+                        <TransportBar />
+                        <Animated.View role="main" style={[tw`flex-1`, swipeStyle]}>
+                            {/* Hidden tabs are unmounted, so their meters and playheads cost nothing. */}
+                            <TabSlot
+                                style={tw`shrink basis-0`}
+                                detachInactiveScreens={false}
+                                renderFn={(tab, { isFocused }) => (isFocused ? tab.render() : null)}
+                            />
+                        </Animated.View>
+                        <View
+                            role="navigation"
+                            style={isLandscape && tw`flex-row-reverse items-end`}>
+                            <BannerSlot />
+                            <TabBar style={isLandscape && tw`flex-1`} />
+                        </View>
+                    </View>
+                </GestureDetector>
+            </SwipeContext>
+        </SafeAreaView>
+    );
+}

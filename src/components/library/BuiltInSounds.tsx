@@ -1,0 +1,36 @@
+import { Chip } from '@/components/ui/Chip';
+import { useTheme } from '@/hooks/useTheme';
+import { selectLibraryCategory, useLibraryTabStore } from '@/stores/libraryTabStore';
+import { FACTORY_SOUNDS, SOUND_CATEGORIES } from '@content/factory';
+import { ScrollView } from 'react-native';
+import { SoundList } from './SoundList';
+
+export function BuiltInSounds({ query }: { query: string }) {
+    const { tw } = useTheme();
+    const selectedCategory = useLibraryTabStore((state) => state.category);
+    // A search covers every category.
+    if (query.trim()) return <SoundList sounds={FACTORY_SOUNDS} query={query} />;
+
+    const sounds = FACTORY_SOUNDS.filter(
+        ({ category }) => selectedCategory === null || category === selectedCategory,
+    );
+    return (
+        <>
+            <ScrollView
+                horizontal
+                showsHorizontalScrollIndicator={false}
+                style={tw`shrink-0 grow-0`}
+                contentContainerStyle={tw`gap-2 px-4 py-1`}>
+                {[null, ...SOUND_CATEGORIES].map((category) => (
+                    <Chip
+                        key={category}
+                        label={category ?? 'All'}
+                        isSelected={category === selectedCategory}
+                        onPress={() => selectLibraryCategory(category)}
+                    />
+                ))}
+            </ScrollView>
+            <SoundList key={selectedCategory} sounds={sounds} query={query} />
+        </>
+    );
+}

@@ -1,0 +1,110 @@
+import { TRIM_LOOP_LABEL } from '@/components/pads/confirmLoopTrim';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Sheet } from '@/components/ui/Sheet';
+import { useTheme } from '@/hooks/useTheme';
+import { needsTrim } from '@/music/importDraft';
+import type { Sound } from '@/music/sample';
+import { confirmImport, endImport, listReadyItems, useImportStore } from '@/stores/importStore';
+import { selectLibraryTab } from '@/stores/libraryTabStore';
+import { showNotice } from '@/stores/noticeStore';
+import { fillEmptyPads } from '@/stores/padAssignment';
+import { stopPreview } from '@/stores/previewStore';
+import { useScene } from '@/stores/sceneStore';
+import { useSelectedPadIndex } from '@/stores/selectionStore';
+import { getErrorMessage } from '@/utils/errors';
+import { navigateBack } from '@/utils/navigation';
+import { useEffect } from 'react';
+import { FlatList, View } from 'react-native';
+import { ImportItemView } from './ImportItemView';
+import { assignToSelectedPad, pickAndImportWavs, returnToTabs } from './libraryActions';
+
+async function finishImport(assignSounds?: (sounds: Sound[]) => Promise<boolean>): Promise<void> {
+    try {
+        const sounds = await confirmImport();
+        selectLibraryTab(useImportStore.getState().sourceType);
+        if (await assignSounds?.(sounds)) returnToTabs();
+        else navigateBack();
+    } catch (error) {
+        showNotice(getErrorMessage(error), { isError: true });
+    }
+}
+
+function ImportActions() {
+    const { tw } = useTheme();
+    const items = useImportStore((state) => state.items);
+    const padIndex = useSelectedPadIndex();
+    const hasEmptyPad = useScene((scene) => scene.pads.some((pad) => pad.sample === null));
+    const readyItems = listReadyItems(items);
+    const isReading = items.some((item) => item.state === 'reading');
+
+    if (isReading || readyItems.length === 0) {
+        return (
+            <Button
+                label={isReading ? 'Cancel' : 'Done'}
+                variant="secondary"
+                onPress={navigateBack}
+            />
+        );
+    }
+
+    const hasLongLoop = readyItems.some(({ draft }) => needsTrim(draft));
+    return (
+        <>
+            {readyItems.length === 1 ? (
+                <Button
+                    size="large"
+                    label={hasLongLoop ? TRIM_LOOP_LABEL : `Use on pad ${padIndex + 1}`}
+                    onPress={() => void finishImport(([sound]) => assignToSelectedPad(sound))}
+                />
+            ) : (
+                hasEmptyPad && (
+                    <Button
+                        size="large"
+                        label={hasLongLoop ? 'Trim and fill empty pads' : 'Fill empty pads'}
+                        onPress={() => void finishImport(fillEmptyPads)}
+                    />
+                )
+            )}
+            <View style={tw`flex-row flex-wrap gap-2`}>
+                <Button
+                    label="Cancel"
+                    variant="secondary"
+                    style={tw`grow`}
+                    onPress={navigateBack}
+                />
+                <Button
+                    label={hasLongLoop ? 'Trim and add to library' : 'Add to library'}
+                    variant="secondary"
+                    style={tw`grow`}
+                    onPress={() => void finishImport()}
+                />
+            </View>
+        </>
+    );
+}
+
+export function ImportSheet() {
+    const { tw } = useTheme();
+    const items = useImportStore((state) => state.items);
+    useEffect(() => stopPreview, []);
+    useEffect(() => endImport, []);
+
+    return (
+        <Sheet title="Import" isScrollable={false} footer={<ImportActions />}>
+            <FlatList
+                data={items}
+                renderItem={({ item, index }) => <ImportItemView index={index} item={item} />}
+                keyboardShouldPersistTaps="handled"
+                style={tw`grow-0`}
+                ListEmptyComponent={
+                    <EmptyState
+                        icon="download-outline"
+                        title="No files chosen"
+                        action={{ label: 'Choose files', onPress: () => void pickAndImportWavs() }}
+                    />
+                }
+            />
+        </Sheet>
+    );
+}

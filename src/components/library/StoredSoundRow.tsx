@@ -1,0 +1,37 @@
+import { getSoundSeconds } from '@/music/loops';
+import type { Sound } from '@/music/sample';
+import { formatBpm } from '@/music/tempo';
+import { toggleSoundPreview } from '@/stores/previewStore';
+import { formatCount, formatDuration } from '@/utils/format';
+import { assignToSelectedPad, returnToTabs } from './libraryActions';
+import { openSoundMenu } from './soundMenu';
+import { SoundRow } from './SoundRow';
+import { useHasPadPane } from './useHasPadPane';
+
+export type ListedSound = Sound & { category?: string };
+
+function describeSound(sound: ListedSound): string {
+    if (sound.bars !== null && sound.sourceBpm !== null) {
+        return `Loop · ${formatCount(sound.bars, 'bar')} · ${formatBpm(sound.sourceBpm)} BPM`;
+    }
+    return `${sound.category ?? 'One-shot'} · ${formatDuration(getSoundSeconds(sound))}`;
+}
+
+export function StoredSoundRow({ sound }: { sound: ListedSound }) {
+    const hasPadPane = useHasPadPane();
+    const assignSound = async () => {
+        if ((await assignToSelectedPad(sound)) && !hasPadPane) returnToTabs();
+    };
+    return (
+        <SoundRow
+            previewKey={sound.hash}
+            name={sound.name}
+            detail={describeSound(sound)}
+            onPreview={() => void toggleSoundPreview(sound)}
+            onUse={() => void assignSound()}
+            onOpenMenu={
+                sound.sourceType === 'builtin' ? undefined : () => void openSoundMenu(sound)
+            }
+        />
+    );
+}

@@ -1,0 +1,63 @@
+import { MAX_NAME_LENGTH, normalizeName } from '@/music/name';
+import type { Sound } from '@/music/sample';
+import { removeSound } from '@/music/sceneEdits';
+import { collectAudioGarbage } from '@/services/audio-files/garbageCollection';
+import { requestChoice, requestConfirmation, requestText } from '@/stores/dialogStore';
+import { removeLibrarySound, renameLibrarySound } from '@/stores/libraryStore';
+import { showNotice } from '@/stores/noticeStore';
+import { stopPreview } from '@/stores/previewStore';
+import { clearSoundFromSavedScenes, listSoundUses } from '@/stores/sceneLibrary';
+import { editScene } from '@/stores/sceneStore';
+import { getErrorMessage } from '@/utils/errors';
+
+async function renameSound(sound: Sound): Promise<void> {
+    const text = await requestText({
+        title: 'Rename sample',
+        label: 'Sample name',
+        initialValue: sound.name,
+        confirmLabel: 'Rename',
+        maxLength: MAX_NAME_LENGTH,
+        validate: (name) => (normalizeName(name) ? null : 'Enter a name.'),
+    });
+    if (text !== null) await renameLibrarySound(sound.hash, normalizeName(text));
+}
+
+async function describeUses(hash: string): Promise<string> {
+    const lines = (await listSoundUses(hash)).map(({ sceneName, padIndexes }) => {
+        const padNumbers = padIndexes.map((padIndex) => padIndex + 1).join(', ');
+        return `${sceneName}: ${padIndexes.length > 1 ? 'pads' : 'pad'} ${padNumbers}`;
+    });
+    if (lines.length === 0) return 'No pad uses it. This cannot be undone.';
+    return ['These pads use it and will be cleared:', ...lines].join('\n');
+}
+
+async function deleteSound({ hash, name }: Sound): Promise<void> {
+    const isConfirmed = await requestConfirmation({
+        title: `Delete “${name}”?`,
+        message: await describeUses(hash),
+        confirmLabel: 'Delete',
+        isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    stopPreview();
+    await clearSoundFromSavedScenes(hash);
+    editScene((scene) => removeSound(scene, hash));
+    await removeLibrarySound(hash);
+    await collectAudioGarbage([hash]);
+}
+
+export async function openSoundMenu(sound: Sound): Promise<void> {
+    const choice = await requestChoice({
+        title: sound.name,
+        choices: [
+            { value: 'rename', label: 'Rename', variant: 'secondary' },
+            { value: 'delete', label: 'Delete sample', variant: 'destructive' },
+        ],
+    });
+    try {
+        if (choice === 'rename') await renameSound(sound);
+        if (choice === 'delete') await deleteSound(sound);
+    } catch (error) {
+        showNotice(getErrorMessage(error), { isError: true });
+    }
+}

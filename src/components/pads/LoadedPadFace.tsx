@@ -1,0 +1,66 @@
+import type { IconName } from '@/components/ui/Icon';
+import { getStatusSharedValue } from '@/hooks/useEngineStatus';
+import { useTheme } from '@/hooks/useTheme';
+import { getPadName, type Pad } from '@/music/pad';
+import { hasSteps } from '@/music/pattern';
+import { useSampleLoadStore } from '@/stores/sampleLoadStore';
+import type { PadState } from '@engine/protocol/enums';
+import { View } from 'react-native';
+import Animated, { useAnimatedStyle, useReducedMotion } from 'react-native-reanimated';
+import { PadFace, type PadSize } from './PadFace';
+
+/** The linear level from which a hit lights its pad fully. */
+const FULL_GLOW_LEVEL = 0.12;
+
+interface LoadedPadFaceProps extends PadSize {
+    padIndex: number;
+    pad: Pad;
+    state: PadState;
+}
+
+function chooseBadge(pad: Pad, hasLoadFailed: boolean): IconName | null {
+    if (hasLoadFailed) return 'alert-circle';
+    if (pad.mute) return 'volume-mute';
+    if (pad.solo) return 'headset';
+    return pad.patterns.some(hasSteps) ? 'ellipsis-horizontal' : null;
+}
+
+/** A lit copy of the face fades in over the resting one, so playing animates only an opacity. */
+export function LoadedPadFace({ padIndex, pad, state, width, height }: LoadedPadFaceProps) {
+    const { tw, padColors } = useTheme();
+    const isMotionReduced = useReducedMotion();
+    const hasLoadFailed = useSampleLoadStore(
+        ({ errorsByHash }) => pad.sample !== null && pad.sample.hash in errorsByHash,
+    );
+    const level = getStatusSharedValue('padLevel', padIndex);
+    const progress = getStatusSharedValue('padProgress', padIndex);
+    const positionBeats = getStatusSharedValue('positionBeats');
+
+    const litStyle = useAnimatedStyle(() => {
+        if (state === 'playing') return { opacity: 1 };
+        if (state === 'stopped') return { opacity: Math.min(1, level.get() / FULL_GLOW_LEVEL) };
+        const beatPhase = positionBeats.get() - Math.floor(positionBeats.get());
+        const pulse = isMotionReduced ? 0.5 : 1 - beatPhase;
+        return { opacity: state === 'queued' ? 0.35 * pulse : 0.7 + 0.3 * pulse };
+    });
+
+    const palette = padColors[pad.color];
+    const isPending = state === 'queued' || state === 'stopping';
+    const faceProps = {
+        width,
+        height,
+        padNumber: padIndex + 1,
+        name: getPadName(pad),
+        glyph: isPending ? state : pad.playMode,
+        badge: chooseBadge(pad, hasLoadFailed),
+    };
+    return (
+        <View style={[tw`flex-1`, { backgroundColor: palette.tint }]}>
+            <PadFace {...faceProps} color={palette.text} />
+            <Animated.View
+                style={[tw`absolute inset-0`, { backgroundColor: palette.lit }, litStyle]}>
+                <PadFace {...faceProps} color={palette.onLit} progress={progress} />
+            </Animated.View>
+        </View>
+    );
+}

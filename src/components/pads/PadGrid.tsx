@@ -1,0 +1,37 @@
+import { useMeasuredSize } from '@/hooks/useMeasuredSize';
+import { useTheme } from '@/hooks/useTheme';
+import { PAD_INDEXES } from '@/music/padMask';
+import { splitIntoGroups } from '@/utils/groups';
+import { type StyleProp, View, type ViewStyle } from 'react-native';
+import { PadButton } from './PadButton';
+
+const PADS_PER_SIDE = 4;
+const PAD_ROWS = splitIntoGroups(PAD_INDEXES, PADS_PER_SIDE);
+/** In points. Smaller cells get narrower gaps. */
+const MIN_REGULAR_CELL_SIZE = 64;
+
+/** The 16 playable pads, filling their parent. */
+export function PadGrid({ style }: { style?: StyleProp<ViewStyle> }) {
+    const { tw } = useTheme();
+    const { width, height, onLayout } = useMeasuredSize();
+    const [cellWidth, cellHeight] = [width / PADS_PER_SIDE, height / PADS_PER_SIDE];
+    const inset = Math.min(cellWidth, cellHeight) < MIN_REGULAR_CELL_SIZE ? 2 : 4;
+
+    return (
+        <View onLayout={onLayout} style={[tw`flex-1`, style, width === 0 && tw`opacity-0`]}>
+            {PAD_ROWS.map((padIndexes, rowIndex) => (
+                <View key={rowIndex} style={tw`flex-1 flex-row`}>
+                    {padIndexes.map((padIndex) => (
+                        <PadButton
+                            key={padIndex}
+                            padIndex={padIndex}
+                            inset={inset}
+                            width={Math.max(0, cellWidth - 2 * inset)}
+                            height={Math.max(0, cellHeight - 2 * inset)}
+                        />
+                    ))}
+                </View>
+            ))}
+        </View>
+    );
+}

@@ -1,0 +1,110 @@
+import { AppText } from '@/components/ui/AppText';
+import { Touchable } from '@/components/ui/Touchable';
+import { useSwipeGestures } from '@/contexts/SwipeContext';
+import { useMeasuredSize } from '@/hooks/useMeasuredSize';
+import { useTheme } from '@/hooks/useTheme';
+import { getPadName, type Pad } from '@/music/pad';
+import { PAD_INDEXES } from '@/music/padMask';
+import { useScene } from '@/stores/sceneStore';
+import { selectPad, useIsPadSelected, useSelectedPadIndex } from '@/stores/selectionStore';
+import { useEffect, useRef } from 'react';
+import { ScrollView, type StyleProp, View, type ViewStyle } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { openPadSettings } from './padActions';
+
+// In points.
+const CHIP_WIDTH = 104;
+const EDGE_PADDING = 8;
+
+interface PadSelectorProps {
+    onSelect?: (padIndex: number) => void;
+    /** Pads for which this is true show a dot. */
+    hasMarker?: (pad: Pad) => boolean;
+    style?: StyleProp<ViewStyle>;
+}
+
+function PadChip({ padIndex, onSelect, hasMarker }: PadSelectorProps & { padIndex: number }) {
+    const { tw, colors, padColors } = useTheme();
+    const pad = useScene((scene) => scene.pads[padIndex]);
+    const isSelected = useIsPadSelected(padIndex);
+    const palette = padColors[pad.color];
+    const [restingFill, restingColor] = pad.sample
+        ? [palette.tint, palette.text]
+        : [colors.surface, colors.secondary];
+    const color = isSelected ? palette.onLit : restingColor;
+
+    return (
+        <Touchable
+            role="radio"
+            aria-label={`Track ${padIndex + 1}, ${getPadName(pad)}`}
+            aria-checked={isSelected}
+            onPress={() => {
+                selectPad(padIndex);
+                onSelect?.(padIndex);
+            }}
+            onLongPress={() => openPadSettings(padIndex)}
+            style={[tw`h-11 justify-center rounded-full px-0.5`, { width: CHIP_WIDTH }]}>
+            <View
+                style={[
+                    tw`h-9 flex-row items-center justify-center gap-1 rounded-full px-2.5`,
+                    { backgroundColor: isSelected ? palette.lit : restingFill },
+                ]}>
+                <AppText variant="caption" weight="regular" color={color} isCompact>
+                    {padIndex + 1}
+                </AppText>
+                <AppText
+                    variant="caption"
+                    color={color}
+                    numberOfLines={1}
+                    isCompact
+                    style={tw`shrink`}>
+                    {getPadName(pad)}
+                </AppText>
+                {hasMarker?.(pad) && (
+                    <View
+                        style={[
+                            tw`absolute bottom-1 h-1 w-1 rounded-full`,
+                            { backgroundColor: color },
+                        ]}
+                    />
+                )}
+            </View>
+        </Touchable>
+    );
+}
+
+/** Selects a pad without launching it. */
+export function PadSelector({ style, ...chipProps }: PadSelectorProps) {
+    const { tw } = useTheme();
+    const selectedIndex = useSelectedPadIndex();
+    const swipeGestures = useSwipeGestures();
+    const { width, onLayout } = useMeasuredSize();
+    const scrollViewRef = useRef<ScrollView>(null);
+
+    useEffect(() => {
+        const chipCenter = EDGE_PADDING + (selectedIndex + 0.5) * CHIP_WIDTH;
+        scrollViewRef.current?.scrollTo({
+            x: Math.max(0, chipCenter - width / 2),
+            animated: false,
+        });
+    }, [selectedIndex, width]);
+
+    return (
+        <View onLayout={onLayout} style={[tw`h-11`, style]}>
+            <GestureDetector
+                gesture={Gesture.Native().blocksExternalGesture(...swipeGestures)}
+                touchAction="pan-x">
+                <ScrollView ref={scrollViewRef} horizontal showsHorizontalScrollIndicator={false}>
+                    <View
+                        role="radiogroup"
+                        aria-label="Track"
+                        style={[tw`flex-row`, { paddingHorizontal: EDGE_PADDING }]}>
+                        {PAD_INDEXES.map((padIndex) => (
+                            <PadChip key={padIndex} padIndex={padIndex} {...chipProps} />
+                        ))}
+                    </View>
+                </ScrollView>
+            </GestureDetector>
+        </View>
+    );
+}

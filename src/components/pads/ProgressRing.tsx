@@ -1,0 +1,46 @@
+import { CircularProgress } from 'react-native-circular-progress';
+import Animated, { type SharedValue, useAnimatedProps } from 'react-native-reanimated';
+import { Circle } from 'react-native-svg';
+
+const AnimatedCircle = Animated.createAnimatedComponent(Circle);
+/** Appended to a `#RRGGBB` colour. */
+const TRACK_ALPHA = '38';
+
+interface ProgressRingProps {
+    size: number;
+    color: string;
+    /** From 0 to 1. */
+    progress: SharedValue<number>;
+}
+
+/** CircularProgress computes its own arc in render, so it draws only the track. */
+export function ProgressRing({ size, color, progress }: ProgressRingProps) {
+    const strokeWidth = Math.max(2, Math.round(size / 12));
+    const radius = (size - strokeWidth) / 2;
+    const circumference = 2 * Math.PI * radius;
+    const arcProps = useAnimatedProps(() => ({
+        strokeDashoffset: circumference * (1 - progress.get()),
+    }));
+
+    return (
+        <CircularProgress
+            size={size}
+            width={strokeWidth}
+            fill={0}
+            rotation={-90}
+            backgroundColor={color + TRACK_ALPHA}
+            renderCap={() => (
+                <AnimatedCircle
+                    cx={size / 2}
+                    cy={size / 2}
+                    r={radius}
+                    fill="none"
+                    stroke={color}
+                    strokeWidth={strokeWidth}
+                    strokeDasharray={[circumference, circumference]}
+                    animatedProps={arcProps}
+                />
+            )}
+        />
+    );
+}

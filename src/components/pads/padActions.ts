@@ -1,0 +1,47 @@
+/** What a pad does on the JS thread. Touches that make sound are in usePadGesture. */
+import { triggerHaptic } from '@/components/ui/haptics';
+import { DEFAULT_VELOCITY } from '@/music/pattern';
+import { sendCommands } from '@/services/audio/engine';
+import { isGestureInProgress } from '@/stores/gestureIds';
+import { useIsEditingPads } from '@/stores/padEditModeStore';
+import { getScene } from '@/stores/sceneStore';
+import { selectPad } from '@/stores/selectionStore';
+import { router } from 'expo-router';
+
+/** How long an activation holds a Direct pad, since a screen reader has no press and release. */
+const ACTIVATION_HOLD_MS = 600;
+
+export function openPadSettings(padIndex: number): void {
+    selectPad(padIndex);
+    router.navigate('/pad-settings');
+}
+
+/** A tap on an empty pad, or on any pad in Edit mode. */
+export function openSilentPad(padIndex: number): void {
+    selectPad(padIndex);
+    router.navigate(useIsEditingPads.getState() ? '/pad-settings' : '/library');
+}
+
+export function handlePadLongPress(padIndex: number, isSounding: boolean): void {
+    const isHeldToPlay =
+        isSounding && (getScene().pads[padIndex].playMode === 'direct' || isRepeating(padIndex));
+    if (isHeldToPlay || isGestureInProgress()) return;
+    if (isSounding) sendCommands({ type: 'cancelPadPress', padIndex });
+    triggerHaptic();
+    openPadSettings(padIndex);
+}
+
+function isRepeating(padIndex: number): boolean {
+    const { noteRepeat, pads } = getScene();
+    return noteRepeat !== null && pads[padIndex].playMode !== 'loop';
+}
+
+/** A screen reader's double tap, or Enter on the focused pad. */
+export function activatePad(padIndex: number): void {
+    const { sample, playMode } = getScene().pads[padIndex];
+    if (!sample || useIsEditingPads.getState()) return openSilentPad(padIndex);
+    selectPad(padIndex);
+    sendCommands({ type: 'pressPad', padIndex, velocity: DEFAULT_VELOCITY });
+    const holdMs = playMode === 'direct' ? ACTIVATION_HOLD_MS : 0;
+    setTimeout(() => sendCommands({ type: 'releasePad', padIndex }), holdMs);
+}

@@ -1,0 +1,59 @@
+import { AppText } from '@/components/ui/AppText';
+import { Touchable } from '@/components/ui/Touchable';
+import { useSwipeGestures } from '@/contexts/SwipeContext';
+import { useGestureId } from '@/hooks/useGestureId';
+import { useTheme } from '@/hooks/useTheme';
+import { formatBpm } from '@/music/tempo';
+import { useScene } from '@/stores/sceneStore';
+import { setTempo, useIsTempoLocked } from '@/stores/transportStore';
+import { router } from 'expo-router';
+import { View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { useSharedValue } from 'react-native-reanimated';
+
+const DRAG_THRESHOLD = 8;
+const POINTS_PER_BPM = 4;
+
+/** Dragging up or right raises the tempo. A tap opens the tempo sheet. */
+export function TempoButton() {
+    const { tw } = useTheme();
+    const bpm = useScene((scene) => scene.bpm);
+    const isTempoLocked = useIsTempoLocked();
+    const swipeGestures = useSwipeGestures();
+    const { getGestureId, finishGesture } = useGestureId();
+    const initialBpm = useSharedValue(bpm);
+
+    const drag = Gesture.Pan()
+        .runOnJS(true)
+        .minDistance(DRAG_THRESHOLD)
+        .blocksExternalGesture(...swipeGestures)
+        .onStart(() => initialBpm.set(bpm))
+        .onUpdate(({ translationX, translationY }) => {
+            const change = (translationX - translationY) / POINTS_PER_BPM;
+            setTempo(Math.round(initialBpm.get() + change), getGestureId());
+        })
+        .onEnd(finishGesture);
+
+    return (
+        <GestureDetector gesture={drag}>
+            <View collapsable={false}>
+                <Touchable
+                    aria-label={`Tempo, ${formatBpm(bpm)} BPM`}
+                    disabled={isTempoLocked}
+                    onPress={() => router.navigate('/tempo')}
+                    style={tw`h-11 min-w-14 items-center justify-center rounded-l-full pl-2 pr-1`}>
+                    <AppText weight="bold" isTabular isCompact style={tw`leading-[18px]`}>
+                        {formatBpm(bpm)}
+                    </AppText>
+                    <AppText
+                        variant="caption"
+                        tone="secondary"
+                        isCompact
+                        style={tw`text-[10px] leading-3`}>
+                        BPM
+                    </AppText>
+                </Touchable>
+            </View>
+        </GestureDetector>
+    );
+}

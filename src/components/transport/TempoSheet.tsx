@@ -1,0 +1,80 @@
+import { Button } from '@/components/ui/Button';
+import { Fader } from '@/components/ui/Fader';
+import { IconButton } from '@/components/ui/IconButton';
+import { Sheet } from '@/components/ui/Sheet';
+import { useTheme } from '@/hooks/useTheme';
+import { DEFAULT_BPM } from '@/music/scene';
+import { applyChanges } from '@/music/sceneEdits';
+import { formatBpm } from '@/music/tempo';
+import { createGestureId } from '@/stores/gestureIds';
+import { editScene, type GestureId, useScene, useSceneStore } from '@/stores/sceneStore';
+import { setTempo } from '@/stores/transportStore';
+import { navigateBack } from '@/utils/navigation';
+import { MAX_BPM, MAX_SWING, MIN_BPM } from '@engine/protocol/limits';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { BpmField } from './BpmField';
+
+function setSwing(swing: number, gestureId: GestureId | null) {
+    editScene((scene) => applyChanges(scene, { swing }), gestureId);
+}
+
+export function TempoSheet() {
+    const { tw } = useTheme();
+    const bpm = useScene((scene) => scene.bpm);
+    const swing = useScene((scene) => scene.swing);
+    const savedBpm = useSceneStore((state) => state.savedScene?.bpm ?? DEFAULT_BPM);
+    const [typingGestureId] = useState(createGestureId);
+
+    return (
+        <Sheet
+            title="Tempo"
+            footer={<Button label="Done" variant="secondary" onPress={navigateBack} />}>
+            <View style={tw`gap-4 px-5 pt-2`}>
+                <View style={tw`flex-row gap-2`}>
+                    <BpmField
+                        label="BPM"
+                        bpm={bpm}
+                        onChange={(typedBpm) => setTempo(typedBpm, typingGestureId)}
+                        onSubmit={navigateBack}
+                        style={tw`flex-1`}
+                    />
+                    <IconButton
+                        variant="filled"
+                        icon="remove"
+                        label="Slower"
+                        onPress={() => setTempo(Math.ceil(bpm) - 1)}
+                        style={tw`mt-7`}
+                    />
+                    <IconButton
+                        variant="filled"
+                        icon="add"
+                        label="Faster"
+                        onPress={() => setTempo(Math.floor(bpm) + 1)}
+                        style={tw`mt-7`}
+                    />
+                </View>
+                <Fader
+                    label="Tempo"
+                    value={bpm}
+                    min={MIN_BPM}
+                    max={MAX_BPM}
+                    step={1}
+                    defaultValue={savedBpm}
+                    formatValue={(value) => `${formatBpm(value)} BPM`}
+                    onChange={setTempo}
+                />
+                <Fader
+                    label="Swing"
+                    value={swing}
+                    min={0}
+                    max={MAX_SWING}
+                    step={1}
+                    defaultValue={0}
+                    formatValue={(value) => `${value}%`}
+                    onChange={setSwing}
+                />
+            </View>
+        </Sheet>
+    );
+}

@@ -1,0 +1,2 @@
+/** Shortcuts are for computers. React Native delivers no key events outside text fields. */
+export function useKeyboardShortcuts(): void {}

@@ -1,0 +1,35 @@
+import { collectAudioGarbage } from '@/services/audio-files/garbageCollection';
+import { create } from 'zustand';
+import { startAudioLifecycle } from './audioLifecycle';
+import { startEngineSync } from './engineSync';
+import { startLibrary } from './libraryStore';
+import { startScenes } from './sceneStartup';
+import { startStepRecording } from './stepRecordingStore';
+
+type StartupState = 'idle' | 'starting' | 'ready' | 'failed';
+
+export const useStartupState = create<StartupState>(() => 'idle');
+
+/** Work that the pads don't wait for. */
+async function startBackgroundStores(): Promise<void> {
+    await startLibrary();
+    await collectAudioGarbage();
+}
+
+/** Runs once, or again after a failure. */
+export async function startApp(): Promise<void> {
+    const state = useStartupState.getState();
+    if (state === 'starting' || state === 'ready') return;
+    useStartupState.setState('starting');
+    try {
+        await startScenes();
+    } catch (error) {
+        console.error(error);
+        return useStartupState.setState('failed');
+    }
+    startAudioLifecycle();
+    startEngineSync();
+    startStepRecording();
+    useStartupState.setState('ready');
+    await startBackgroundStores();
+}
