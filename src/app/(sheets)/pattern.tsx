@@ -1,0 +1,1 @@
+export { PatternSheet as default } from '@/components/sequencer/PatternSheet';

@@ -1,0 +1,1 @@
+export { ScaleSheet as default } from '@/components/keyboard/ScaleSheet';

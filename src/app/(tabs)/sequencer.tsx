@@ -1,0 +1,1 @@
+export { SequencerScreen as default } from '@/components/sequencer/SequencerScreen';

@@ -1,0 +1,1 @@
+export { KeyboardScreen as default } from '@/components/keyboard/KeyboardScreen';

@@ -1,0 +1,18 @@
+import { EmptyState } from '@/components/ui/EmptyState';
+import { useTheme } from '@/hooks/useTheme';
+import { router } from 'expo-router';
+import { ScrollView } from 'react-native';
+
+export function EmptyTrack({ padIndex }: { padIndex: number }) {
+    const { tw } = useTheme();
+    return (
+        <ScrollView contentContainerStyle={tw`grow`}>
+            <EmptyState
+                icon="musical-notes-outline"
+                title={`Pad ${padIndex + 1} is empty`}
+                message="Give it a sound, then write its steps."
+                action={{ label: 'Choose a sound', onPress: () => router.navigate('/library') }}
+            />
+        </ScrollView>
+    );
+}

@@ -1,0 +1,113 @@
+import { useMeasuredSize } from '@/hooks/useMeasuredSize';
+import { useTheme } from '@/hooks/useTheme';
+import { STEPS_PER_PAGE } from '@/music/patternEdits';
+import type { GestureId } from '@/stores/sceneStore';
+import { pointerStyles } from '@/components/ui/pointerStyles';
+import { clampValue } from '@/utils/valueRange';
+import type { ReactNode } from 'react';
+import { type StyleProp, View, type ViewStyle } from 'react-native';
+import { GestureDetector, type TouchData } from 'react-native-gesture-handler';
+import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
+import { type Stroke, useStrokeGesture } from './useStrokeGesture';
+import { useVisiblePage } from './useVisiblePage';
+
+/** The part of a track's page that one row shows. */
+export interface RowSpan {
+    padIndex: number;
+    firstColumn: number;
+    columnCount: number;
+}
+
+export interface RowPoint {
+    /** May lie past the end of the pattern. */
+    stepIndex: number;
+    /** In points from the top of the row. */
+    y: number;
+    /** 0 at the bottom of the row and 1 at its top; not clamped. */
+    level: number;
+}
+
+interface PagedRowProps extends RowSpan {
+    renderCell: (stepIndex: number) => ReactNode;
+    beginStroke: (point: RowPoint, gestureId: GestureId) => Stroke<RowPoint>;
+    hasPlayhead?: boolean;
+    style?: StyleProp<ViewStyle>;
+}
+
+interface PageProps {
+    pageIndex: number;
+    visiblePageIndex: SharedValue<number>;
+    children: ReactNode;
+}
+
+function Page({ pageIndex, visiblePageIndex, children }: PageProps) {
+    const { tw } = useTheme();
+    // Unlike opacity, `display` also hides a page from screen readers and the tab order.
+    const displayStyle = useAnimatedStyle(() => ({
+        display: visiblePageIndex.get() === pageIndex ? 'flex' : 'none',
+    }));
+    return (
+        <Animated.View style={[tw`absolute inset-0 flex-row`, displayStyle]}>
+            {children}
+        </Animated.View>
+    );
+}
+
+/** A row of per-step cells. Every page is mounted, so the UI thread can turn pages by itself. */
+export function PagedRow({
+    padIndex,
+    firstColumn,
+    columnCount,
+    renderCell,
+    beginStroke,
+    hasPlayhead = false,
+    style,
+}: PagedRowProps) {
+    const { tw } = useTheme();
+    const { width, height, onLayout } = useMeasuredSize();
+    const { pageCount, visiblePageIndex, playheadIndex } = useVisiblePage(padIndex);
+    const columnWidth = width / columnCount;
+
+    const gesture = useStrokeGesture((firstTouch, gestureId) => {
+        const firstStepIndex = visiblePageIndex.get() * STEPS_PER_PAGE + firstColumn;
+        const locateTouch = ({ x, y }: TouchData) => ({
+            stepIndex: firstStepIndex + clampValue(Math.floor(x / columnWidth), 0, columnCount - 1),
+            y,
+            level: 1 - y / height,
+        });
+        const stroke = beginStroke(locateTouch(firstTouch), gestureId);
+        return { move: (touch) => stroke.move(locateTouch(touch)), end: stroke.end };
+    });
+    const playheadStyle = useAnimatedStyle(() => {
+        const column = playheadIndex.get() - visiblePageIndex.get() * STEPS_PER_PAGE - firstColumn;
+        const isInRow = column >= 0 && column < columnCount;
+        return {
+            opacity: isInRow ? 1 : 0,
+            transform: [{ translateX: isInRow ? column * columnWidth : 0 }],
+        };
+    });
+
+    return (
+        <GestureDetector gesture={gesture}>
+            <View onLayout={onLayout} style={style}>
+                {Array.from({ length: pageCount }, (_, pageIndex) => (
+                    <Page key={pageIndex} pageIndex={pageIndex} visiblePageIndex={visiblePageIndex}>
+                        {Array.from({ length: columnCount }, (_, column) =>
+                            renderCell(pageIndex * STEPS_PER_PAGE + firstColumn + column),
+                        )}
+                    </Page>
+                ))}
+                {hasPlayhead && (
+                    <Animated.View
+                        style={[
+                            tw`absolute inset-y-0 left-0 rounded-[10px] border-2 border-primary`,
+                            { width: columnWidth },
+                            pointerStyles.none,
+                            playheadStyle,
+                        ]}
+                    />
+                )}
+            </View>
+        </GestureDetector>
+    );
+}

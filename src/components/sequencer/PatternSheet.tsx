@@ -1,0 +1,170 @@
+import { AppText } from '@/components/ui/AppText';
+import { Fader } from '@/components/ui/Fader';
+import { Icon, type IconName } from '@/components/ui/Icon';
+import { SectionHeader } from '@/components/ui/SectionHeader';
+import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { Sheet } from '@/components/ui/Sheet';
+import { Stepper } from '@/components/ui/Stepper';
+import { ToggleRow } from '@/components/ui/ToggleRow';
+import { Touchable, type TouchableProps } from '@/components/ui/Touchable';
+import { useTheme } from '@/hooks/useTheme';
+import { getPadName } from '@/music/pad';
+import {
+    EMPTY_PATTERN,
+    hasSteps,
+    type Pattern,
+    STEP_LENGTHS,
+    VARIATION_NAMES,
+} from '@/music/pattern';
+import {
+    canDoublePattern,
+    clearPattern,
+    doublePattern,
+    fillPattern,
+    type PatternEdit,
+    setTripletFeel,
+    shiftPattern,
+} from '@/music/patternEdits';
+import { applyChanges } from '@/music/sceneEdits';
+import { getSelectedPattern } from '@/music/tracks';
+import { showNotice } from '@/stores/noticeStore';
+import { type GestureId, useScene } from '@/stores/sceneStore';
+import { useSelectedPadIndex } from '@/stores/selectionStore';
+import { editPattern, useSequencerStore } from '@/stores/sequencerStore';
+import { navigateBack } from '@/utils/navigation';
+import { MAX_STEP_COUNT } from '@engine/protocol/limits';
+import { View } from 'react-native';
+
+const STEP_LENGTH_OPTIONS = STEP_LENGTHS.map((value) => ({ value, label: value }));
+
+function formatStepCount(stepCount: number): string {
+    return stepCount === 1 ? '1 step' : `${stepCount} steps`;
+}
+
+function ActionTile({
+    icon,
+    label,
+    ...touchableProps
+}: TouchableProps & { icon: IconName; label: string }) {
+    const { tw } = useTheme();
+    return (
+        <Touchable
+            aria-label={label}
+            style={tw`w-1/4 items-center gap-1 rounded-xl py-1.5`}
+            {...touchableProps}>
+            <View style={tw`h-12 w-12 items-center justify-center rounded-full bg-raised`}>
+                <Icon name={icon} size={22} />
+            </View>
+            <AppText variant="caption" weight="medium" isCompact style={tw`text-center`}>
+                {label}
+            </AppText>
+        </Touchable>
+    );
+}
+
+/** Shifts keep the sheet open, since they are often repeated. The other actions close it. */
+function PatternActions({ padIndex, pattern }: { padIndex: number; pattern: Pattern }) {
+    const { tw } = useTheme();
+    const copiedPattern = useSequencerStore((state) => state.copiedPattern);
+    const isEmpty = !hasSteps(pattern);
+    const applyEdit = (edit: PatternEdit) => {
+        editPattern(padIndex, edit);
+        navigateBack();
+    };
+    const shiftSteps = (direction: -1 | 1) =>
+        editPattern(padIndex, (current) => shiftPattern(current, direction));
+    const fillSteps = (interval: number) => applyEdit((current) => fillPattern(current, interval));
+    const copyPattern = () => {
+        useSequencerStore.setState({ copiedPattern: pattern });
+        showNotice('Pattern copied');
+        navigateBack();
+    };
+    return (
+        <View style={tw`flex-row flex-wrap px-2`}>
+            <ActionTile icon="copy-outline" label="Copy" onPress={copyPattern} />
+            <ActionTile
+                icon="clipboard-outline"
+                label="Paste"
+                disabled={!copiedPattern}
+                onPress={() => applyEdit((current) => copiedPattern ?? current)}
+            />
+            <ActionTile
+                icon="duplicate-outline"
+                label="Double"
+                disabled={!canDoublePattern(pattern)}
+                onPress={() => applyEdit(doublePattern)}
+            />
+            <ActionTile
+                icon="trash-outline"
+                label="Clear"
+                disabled={pattern.steps.length === 0}
+                onPress={() => applyEdit(clearPattern)}
+            />
+            <ActionTile
+                icon="arrow-back"
+                label="Shift left"
+                disabled={isEmpty}
+                onPress={() => shiftSteps(-1)}
+            />
+            <ActionTile
+                icon="arrow-forward"
+                label="Shift right"
+                disabled={isEmpty}
+                onPress={() => shiftSteps(1)}
+            />
+            <ActionTile icon="apps" label="Fill every 2" onPress={() => fillSteps(2)} />
+            <ActionTile icon="grid" label="Fill every 4" onPress={() => fillSteps(4)} />
+        </View>
+    );
+}
+
+export function PatternSheet() {
+    const { tw, padColors } = useTheme();
+    const padIndex = useSelectedPadIndex();
+    const pad = useScene((scene) => scene.pads[padIndex]);
+    const pattern = getSelectedPattern(pad);
+    const changePattern = (changes: Partial<Pattern>, gestureId?: GestureId | null) =>
+        editPattern(padIndex, (current) => applyChanges(current, changes), gestureId);
+    const lengthProps = {
+        value: pattern.length,
+        min: 1,
+        max: MAX_STEP_COUNT,
+        step: 1,
+        formatValue: formatStepCount,
+        onChange: (length: number, gestureId?: GestureId | null) =>
+            changePattern({ length }, gestureId),
+    };
+    return (
+        <Sheet title={`${getPadName(pad)} · Pattern ${VARIATION_NAMES[pad.variationIndex]}`}>
+            <PatternActions padIndex={padIndex} pattern={pattern} />
+            <SectionHeader title="Length" />
+            <View style={tw`flex-row items-center gap-3 px-5`}>
+                <Fader
+                    {...lengthProps}
+                    isBare
+                    label="Pattern length"
+                    defaultValue={EMPTY_PATTERN.length}
+                    color={padColors[pad.color].lit}
+                    style={tw`flex-1`}
+                />
+                <Stepper {...lengthProps} label="length" style={tw`min-w-38`} />
+            </View>
+            <SectionHeader title="Step length" />
+            <SegmentedControl
+                label="Step length"
+                options={STEP_LENGTH_OPTIONS}
+                value={pattern.stepLength}
+                onChange={(stepLength) => changePattern({ stepLength })}
+                style={tw`mx-5 mb-2`}
+            />
+            <ToggleRow
+                label="Triplet feel"
+                detail="Three steps in the time of two"
+                value={pattern.triplet}
+                onChange={(triplet) =>
+                    editPattern(padIndex, (current) => setTripletFeel(current, triplet))
+                }
+            />
+        </Sheet>
+    );
+}
