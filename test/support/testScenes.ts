@@ -2,12 +2,12 @@
 import type { Pad } from '@/music/pad';
 import { createStep, EMPTY_PATTERN, type Pattern, type Step } from '@/music/pattern';
 import { createSample, type Sample } from '@/music/sample';
-import { createEmptyScene, type Scene } from '@/music/scene';
+import { createEmptyScene, listSceneHashes, type Scene } from '@/music/scene';
 import { getFactoryAudioPath } from '@content/paths';
 import type { FileUri } from '@engine/EngineHost';
 import { VARIATION_COUNT } from '@engine/protocol/limits';
 import { createHash } from 'node:crypto';
-import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { pathToFileURL } from 'node:url';
@@ -65,6 +65,13 @@ export function createTestPatterns(...variations: PatternChanges[]): Pattern[] {
             typeof step === 'number' ? createStep(step) : step;
         return { ...pattern, steps: steps.map(toStep) };
     });
+}
+
+/** The distinct WAV files that the scene uses, factory sounds among them. */
+export function listTestWavs(scene: Scene): Buffer[] {
+    return listSceneHashes(scene).map(
+        (hash) => wavsByHash.get(hash) ?? readFileSync(getFactoryAudioPath(hash)),
+    );
 }
 
 /** Gives `run` a temporary directory, and the files of test samples and of factory sounds. */
