@@ -24,7 +24,6 @@ type SceneReference = Pick<Scene, 'id' | 'name'>;
 
 async function switchScene(scene: Scene): Promise<void> {
     replaceScene(scene);
-    markSceneRecent(scene.id);
     await syncDraft();
 }
 
@@ -32,6 +31,7 @@ export function openScene(id: string): Promise<boolean> {
     return runSceneAction(SCENE_OPEN_FAILURE, async () => {
         if (!(await confirmLeavingScene())) return false;
         await switchScene(await loadScene(id));
+        markSceneRecent(id);
         return true;
     });
 }

@@ -1,11 +1,7 @@
 /** The built-in, downloaded and saved scenes. */
 import { listSceneHashes, type Scene } from '@/music/scene';
 import { removeSound } from '@/music/sceneEdits';
-import { storeBundledAudio } from '@/services/audio-files/audioFiles';
-import {
-    collectAudioGarbage,
-    suspendAudioCollection,
-} from '@/services/audio-files/garbageCollection';
+import { collectAudioGarbage } from '@/services/audio-files/garbageCollection';
 import { addRecentSceneId, readRecentSceneIds } from '@/services/scenes/recentScenes';
 import { SceneFileError } from '@/services/scenes/sceneDocument';
 import { createSceneRepository, type SceneListing } from '@/services/scenes/sceneRepository';
@@ -65,13 +61,9 @@ export async function loadScene(id: string): Promise<Scene> {
     return scene;
 }
 
-/** The audio goes first, so that a kill leaves no scene without its files. */
 export async function storeScene(scene: Scene, options?: JobOptions): Promise<void> {
     try {
-        await suspendAudioCollection(async () => {
-            await storeBundledAudio(listSceneHashes(scene), options);
-            await repository.writeScene(scene);
-        });
+        await repository.writeScene(scene, options);
     } finally {
         await refreshSceneLibrary();
     }
@@ -110,11 +102,7 @@ export async function listSoundUses(hash: string): Promise<SoundUse[]> {
 }
 
 export async function clearSoundFromSavedScenes(hash: string): Promise<void> {
-    try {
-        for (const { sceneId } of await listSoundUses(hash)) {
-            await repository.writeScene(removeSound(await loadScene(sceneId), hash));
-        }
-    } finally {
-        await refreshSceneLibrary();
+    for (const { sceneId } of await listSoundUses(hash)) {
+        await storeScene(removeSound(await loadScene(sceneId), hash));
     }
 }

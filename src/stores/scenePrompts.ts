@@ -1,5 +1,6 @@
 import { MAX_NAME_LENGTH, normalizeName } from '@/music/name';
 import { SceneFileError } from '@/services/scenes/sceneDocument';
+import { getErrorMessage } from '@/utils/errors';
 import { requestText, showMessage } from './dialogStore';
 
 /** Resolves to null if the user cancels. */
@@ -20,8 +21,7 @@ export async function requestSceneName(
 }
 
 export function describeFailure(error: unknown): string {
-    if (error instanceof SceneFileError) return error.reason;
-    return error instanceof Error ? error.message : String(error);
+    return error instanceof SceneFileError ? error.reason : getErrorMessage(error);
 }
 
 /** Resolves to whether `action` completed. If it rejects, a dialog shows the cause. */

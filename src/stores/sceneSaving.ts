@@ -21,7 +21,7 @@ import { runWithProgress } from './jobProgressStore';
 const SAVE_FAILURE = 'Scene could not be saved';
 
 async function writeOpenScene(identity: Partial<Scene>): Promise<boolean> {
-    const editedScene = getScene();
+    const { scene: editedScene, openCount } = useSceneStore.getState();
     const savedFields = {
         ...identity,
         activePadIndexes: getSceneSnapshot().activePadIndexes,
@@ -32,7 +32,7 @@ async function writeOpenScene(identity: Partial<Scene>): Promise<boolean> {
     if (result === null) return false;
 
     // While the files were written, the user may have edited on or opened another scene.
-    if (getScene().id === editedScene.id) {
+    if (useSceneStore.getState().openCount === openCount) {
         markSceneSaved(editedScene);
         amendSceneHistory((version) => ({ ...version, ...savedFields }));
         markSceneRecent(scene.id);

@@ -4,13 +4,13 @@ import { type FileStore, StorageFullError } from '@/services/files/FileStore';
  * A write that runs out of room leaves part of its bytes on a phone and none in a browser, and iOS
  * cannot read text that ends inside a UTF-8 sequence. On both, a move deletes and then renames.
  */
-export type FileSemantics = 'phone' | 'browser';
+type FileSemantics = 'phone' | 'browser';
 
 /**
  * `kill`: the faulty step and every later one do nothing. `fullDisk`: from the faulty step on, only
  * deletions succeed. `transient`: only the faulty step fails.
  */
-export type FaultType = 'kill' | 'fullDisk' | 'transient';
+type FaultType = 'kill' | 'fullDisk' | 'transient';
 
 export interface Fault {
     semantics: FileSemantics;
@@ -87,4 +87,17 @@ export function injectFault(store: FileStore, fault: Fault): FaultyFileStore {
             await store.deleteDirectory(path);
         },
     };
+}
+
+/**
+ * Calls `runAttempt` with the fault at step 0, 1, 2 and so on, until an attempt ends before its
+ * fault. Resolves to the number of attempts that faulted.
+ */
+export async function runWithEachFault(
+    faultCase: Omit<Fault, 'stepIndex'>,
+    runAttempt: (fault: Fault) => Promise<FaultyFileStore>,
+): Promise<number> {
+    let stepIndex = 0;
+    while ((await runAttempt({ ...faultCase, stepIndex })).hasFaulted()) stepIndex++;
+    return stepIndex;
 }

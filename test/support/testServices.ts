@@ -1,7 +1,7 @@
 import { installServices, type Services } from '@/services/services';
 import { getFactoryAudioPath } from '@content/paths';
 import { afterAll } from '@jest/globals';
-import { existsSync, mkdtempSync, rmSync } from 'node:fs';
+import { existsSync, mkdtempSync, readdirSync, rmSync, statSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { pathToFileURL } from 'node:url';
@@ -18,6 +18,13 @@ export function createTestDirectory(): string {
     const directory = mkdtempSync(path.join(tmpdir(), 'beatslate-'));
     testDirectories.push(directory);
     return directory;
+}
+
+/** The relative path of every file under `directory`, sorted. */
+export function listFilePaths(directory: string): string[] {
+    return Array.from(readdirSync(directory, { recursive: true, encoding: 'utf8' }))
+        .filter((entryPath) => statSync(path.join(directory, entryPath)).isFile())
+        .sort();
 }
 
 /** Empty storage and the factory sounds. A test passes whichever other services it uses. */

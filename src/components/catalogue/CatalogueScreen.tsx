@@ -26,6 +26,7 @@ function CatalogueList() {
         // By default an offline query pauses, and retries would multiply the timeout.
         networkMode: 'always',
         retry: false,
+        refetchOnWindowFocus: false,
     });
 
     if (isError && !isFetching) {

@@ -3,7 +3,9 @@
  * index may be incomplete but is never wrong: a scene leaves it before that scene is overwritten,
  * and the next start puts it back.
  */
-import type { Scene } from '@/music/scene';
+import { listSceneHashes, type Scene } from '@/music/scene';
+import { storeBundledAudio } from '@/services/audio-files/audioFiles';
+import { suspendAudioCollection } from '@/services/audio-files/garbageCollection';
 import {
     deleteDocument,
     listDocumentNames,
@@ -12,6 +14,7 @@ import {
     writeDocument,
 } from '@/services/files/documents';
 import { createTaskQueue } from '@/utils/taskQueue';
+import type { JobOptions } from '@engine/EngineHost';
 import { z } from 'zod';
 import { createSceneDocument, parseSceneDocument } from './sceneDocument';
 import { type SceneSummary, sceneSummarySchema, summarizeScene } from './sceneSummary';
@@ -29,8 +32,8 @@ export interface SceneRepository {
     listScenes(): Promise<SceneListing>;
     /** Resolves to null if there is no such scene, and rejects if it is unreadable. */
     readScene(id: string): Promise<Scene | null>;
-    /** Stores only the document. Its audio files must be stored first. */
-    writeScene(scene: Scene): Promise<void>;
+    /** Also stores the factory sounds that the scene uses. */
+    writeScene(scene: Scene, options?: JobOptions): Promise<void>;
     deleteScene(id: string): Promise<void>;
 }
 
@@ -98,6 +101,20 @@ export function createSceneRepository(): SceneRepository {
         unindexedIds = excludedIds;
     }
 
+    async function replaceScene(summariesById: SummariesById, scene: Scene): Promise<void> {
+        const document = createSceneDocument(scene);
+        await removeFromIndex(summariesById, scene.id);
+        try {
+            await writeDocument(getScenePath(scene.id), document);
+        } catch (error) {
+            // Either version may be stored now, so the next call reads which.
+            loadedSummaries = null;
+            unindexedIds = new Set();
+            throw error;
+        }
+        summariesById.set(scene.id, summarizeScene(scene));
+    }
+
     return {
         readScene,
 
@@ -107,19 +124,11 @@ export function createSceneRepository(): SceneRepository {
                 unreadableIds: [...summariesById.keys()].filter((id) => !summariesById.get(id)),
             })),
 
-        writeScene: (scene) =>
-            runWithSummaries(async (summariesById) => {
-                const document = createSceneDocument(scene);
-                await removeFromIndex(summariesById, scene.id);
-                try {
-                    await writeDocument(getScenePath(scene.id), document);
-                } catch (error) {
-                    // Either version may be stored now, so the next call reads which.
-                    loadedSummaries = null;
-                    unindexedIds = new Set();
-                    throw error;
-                }
-                summariesById.set(scene.id, summarizeScene(scene));
+        writeScene: (scene, options) =>
+            suspendAudioCollection(async () => {
+                // The audio goes first, so that a kill leaves no scene without its files.
+                await storeBundledAudio(listSceneHashes(scene), options);
+                await runWithSummaries((summariesById) => replaceScene(summariesById, scene));
             }),
 
         deleteScene: (id) =>
