@@ -1,0 +1,1 @@
+export { ResampleSheet as default } from '@/components/export/ResampleSheet';

@@ -1,0 +1,1 @@
+export { SectionSheet as default } from '@/components/song/SectionSheet';

@@ -1,0 +1,13 @@
+import type { Scene } from '@/music/scene';
+import { getSceneSnapshot } from '@/stores/sceneSnapshot';
+import { useScene } from '@/stores/sceneStore';
+import { useShallow } from 'zustand/react/shallow';
+import { useStatusState } from './useEngineStatus';
+
+/** getSceneSnapshot() as React state. */
+export function useSceneSnapshot(): Scene {
+    // Subscribed only for the render, in which the selector below reads the new value.
+    useStatusState('activePadMask');
+    const activePadIndexes = useScene(useShallow(() => getSceneSnapshot().activePadIndexes));
+    return { ...useScene((scene) => scene), activePadIndexes };
+}

@@ -1,0 +1,80 @@
+/** Export and Resample. Each resolves to whether it completed. */
+import { assignResampledLoop, isolatePads } from '@/music/bounce';
+import { getPadName } from '@/music/pad';
+import type { Scene } from '@/music/scene';
+import { exceedsSceneLimit, SCENE_LIMIT_MESSAGE } from '@/music/sceneLimits';
+import { exportMix, exportStems, renderLoopSound } from '@/services/audio/exportAudio';
+import type { RenderRange } from '@/services/audio/renderScene';
+import { shareFile } from '@/services/sharing/shareFile';
+import { requestConfirmation } from './dialogStore';
+import { requireFullEdition } from './editionGate';
+import { getIsFullEdition } from './editionStore';
+import { runWithProgress } from './jobProgressStore';
+import { addLibrarySound, useLibraryStore } from './libraryStore';
+import { showNotice } from './noticeStore';
+import { runSceneAction } from './scenePrompts';
+import { getSceneSnapshot } from './sceneSnapshot';
+import { editScene, getScene } from './sceneStore';
+import { selectPad } from './selectionStore';
+
+export type ExportContent = 'mix' | 'stems';
+
+export async function exportAudio(range: RenderRange, content: ExportContent): Promise<boolean> {
+    const scene = getSceneSnapshot();
+    if (!(await requireFullEdition('exportAudio'))) return false;
+    return runSceneAction('Audio could not be exported', async () => {
+        const writeFile = content === 'mix' ? exportMix : exportStems;
+        const file = await runWithProgress('Exporting audio', (options) =>
+            writeFile(scene, range, options),
+        );
+        if (file) await shareFile(file);
+        return file !== null;
+    });
+}
+
+interface ResampleRequest {
+    /** Null is the master: whatever Play gives. */
+    sourcePadIndexes: number[] | null;
+    bars: number;
+    targetPadIndex: number;
+}
+
+function chooseResampleName(): string {
+    const usedNames = new Set(useLibraryStore.getState().sounds.map((sound) => sound.name));
+    let number = 1;
+    while (usedNames.has(`Resample ${number}`)) number++;
+    return `Resample ${number}`;
+}
+
+async function confirmTargetPad({ pads }: Scene, padIndex: number): Promise<boolean> {
+    if (pads[padIndex].sample === null) return true;
+    return requestConfirmation({
+        title: `Replace “${getPadName(pads[padIndex])}”?`,
+        message: `The new loop takes the place of the sound and the steps on pad ${padIndex + 1}.`,
+        confirmLabel: 'Replace',
+    });
+}
+
+export function resampleToPad({
+    sourcePadIndexes,
+    bars,
+    targetPadIndex,
+}: ResampleRequest): Promise<boolean> {
+    return runSceneAction('Could not resample', async () => {
+        const snapshot = getSceneSnapshot();
+        if (!(await confirmTargetPad(snapshot, targetPadIndex))) return false;
+        const source = sourcePadIndexes ? isolatePads(snapshot, sourcePadIndexes) : snapshot;
+        const sound = await runWithProgress('Resampling', (options) =>
+            renderLoopSound(source, { name: chooseResampleName(), bars }, options),
+        );
+        if (!sound) return false;
+
+        await addLibrarySound(sound, { isTemporary: !getIsFullEdition() });
+        const editedScene = assignResampledLoop(getScene(), targetPadIndex, sound);
+        if (exceedsSceneLimit(editedScene)) throw new Error(SCENE_LIMIT_MESSAGE);
+        editScene(() => editedScene);
+        selectPad(targetPadIndex);
+        showNotice(`“${sound.name}” is on pad ${targetPadIndex + 1}`);
+        return true;
+    });
+}
