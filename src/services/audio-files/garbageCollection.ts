@@ -4,7 +4,7 @@ import { createTaskQueue } from '@/utils/taskQueue';
 import { AUDIO_DIRECTORY, getAudioPath, parseAudioFileName } from './audioPaths';
 
 /** Collection does nothing until all of these have registered. */
-const AUDIO_USER_NAMES = ['scenes', 'library', 'recordings'] as const;
+const AUDIO_USER_NAMES = ['scenes', 'library'] as const;
 
 type AudioUserName = (typeof AUDIO_USER_NAMES)[number];
 
