@@ -1,4 +1,5 @@
 import { type CDPSession, expect, type Locator, type Page } from '@playwright/test';
+import { setTimeout } from 'node:timers/promises';
 
 export interface Point {
     x: number;
@@ -86,6 +87,23 @@ export class Touchscreen {
             this.dispatchEvent('touchStart', [...this.pointsByFingerId.keys()]),
             ...points.map((_, index) => this.release(firstFingerId + index)),
         ]);
+    }
+
+    /** The events carry exact timestamps, as a touchscreen's do, however late they are delivered. */
+    async tapAtIntervals(target: TouchTarget, { tapCount = 2, intervalMs = 500 }): Promise<void> {
+        const touchPoints = [await resolveTarget(target)];
+        const startTimeMs = Date.now();
+        for (let tapIndex = 0; tapIndex < tapCount; tapIndex++) {
+            const timestamp = (startTimeMs + tapIndex * intervalMs) / 1000;
+            await setTimeout(Math.max(0, timestamp * 1000 - Date.now()));
+            for (const type of ['touchStart', 'touchEnd'] as const) {
+                await this.session.send('Input.dispatchTouchEvent', {
+                    type,
+                    touchPoints,
+                    timestamp,
+                });
+            }
+        }
     }
 
     async drag(origin: TouchTarget, { deltaX = 0, deltaY = 0, stepCount = 6 }): Promise<void> {

@@ -1,4 +1,9 @@
 /** In swipe order. `icon` is a Feather name. */
-export const TABS = [{ name: 'pads', href: '/', label: 'Pads', icon: 'grid' }] as const;
+export const TABS = [
+    { name: 'pads', href: '/', label: 'Pads', icon: 'grid' },
+    { name: 'sequencer', href: '/sequencer', label: 'Sequencer', icon: 'bar-chart-2' },
+    { name: 'effects', href: '/effects', label: 'Effects', icon: 'zap' },
+    { name: 'mixer', href: '/mixer', label: 'Mixer', icon: 'sliders' },
+] as const;
 
 export type Tab = (typeof TABS)[number];

@@ -1,4 +1,3 @@
-import { useSwipeGestures } from '@/contexts/SwipeContext';
 import { DEFAULT_VELOCITY } from '@/music/pattern';
 import { getServices } from '@/services/services';
 import { useScene } from '@/stores/sceneStore';
@@ -28,7 +27,6 @@ interface PadGestureOptions {
 /** Sends touches to the engine from the UI thread, so a busy JS thread never delays a hit. */
 export function usePadGesture(padIndex: number, { isPlayable, height }: PadGestureOptions) {
     const { sendCommand } = getServices().engineHost;
-    const swipeGestures = useSwipeGestures();
     const hasPositionVelocity = useScene((scene) => scene.velocityFromPosition);
     const touch = useSharedValue<'none' | 'silent' | 'sounding'>('none');
 
@@ -46,7 +44,6 @@ export function usePadGesture(padIndex: number, { isPlayable, height }: PadGestu
     useEffect(() => () => scheduleOnUI(finishTouch, releasePad), [finishTouch]);
 
     const press = Gesture.Manual()
-        .blocksExternalGesture(...swipeGestures)
         .onTouchesDown(({ changedTouches, pointerType }, stateManager) => {
             // Keys reach the pad as an activation.
             if (pointerType === PointerType.KEY) return stateManager.fail();
@@ -60,6 +57,7 @@ export function usePadGesture(padIndex: number, { isPlayable, height }: PadGestu
             isLoneTouch.set(touchedPadCount.get() === 0);
             if (touch.get() === 'none') touchedPadCount.set(touchedPadCount.get() + 1);
             touch.set(isPlayable ? 'sounding' : 'silent');
+            // Activating cancels the tab swipe for this touch.
             stateManager.activate();
             scheduleOnRN(selectPad, padIndex);
         })
