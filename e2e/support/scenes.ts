@@ -3,6 +3,7 @@ import { createSceneDocument } from '@/services/scenes/sceneDocument';
 import { expect, type Page } from '@playwright/test';
 import type { Switches } from '../../dev/switches';
 import { encodeSceneFile } from '../../test/support/sceneFiles';
+import { listTestWavs } from '../../test/support/testScenes';
 import type { AppDriver } from './AppDriver';
 
 /** Makes the stand-in store report an earlier purchase. Call before the page loads. */
@@ -28,6 +29,11 @@ export async function openSceneFile(app: AppDriver, scene: Scene, wavFiles: Buff
     await app.tap(`Open ${scene.name}`);
     await expect(app.page).toHaveURL('/');
     await app.waitForSounds();
+}
+
+/** As openSceneFile(), for a scene made with createTestScene(). */
+export function openTestScene(app: AppDriver, scene: Scene): Promise<void> {
+    return openSceneFile(app, scene, listTestWavs(scene));
 }
 
 /** The path of every file in the app's storage, sorted. */

@@ -1,4 +1,4 @@
-import { Directory, File, Paths } from 'expo-file-system';
+import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import { type FileStore, StorageFullError } from './FileStore';
 
 const LOW_DISK_SPACE_BYTES = 16 * 1024 * 1024;
@@ -23,9 +23,8 @@ async function runWrite(write: () => void | Promise<void>): Promise<void> {
 // On iOS, File.write with `append` raises an Objective-C exception when the disk is full.
 function appendToFile(file: File, bytes: Uint8Array): void {
     if (!file.exists) file.create();
-    const handle = file.open();
+    const handle = file.open(FileMode.Append);
     try {
-        handle.offset = handle.size;
         handle.writeBytes(bytes);
     } finally {
         handle.close();

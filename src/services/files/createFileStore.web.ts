@@ -51,7 +51,10 @@ function startWriteWorker(): (request: WriteRequest) => Promise<void> {
     const loadFailure = new Promise<WriteResponse>((resolve) => {
         worker.onerror = () => resolve({ name: 'Error', message: 'The write worker failed' });
     });
+    let persistenceRequest: Promise<boolean> | undefined;
     return async (request) => {
+        // Asks the browser not to evict the files. Firefox prompts, so it waits for a first write.
+        persistenceRequest ??= navigator.storage.persist();
         const { port1, port2 } = new MessageChannel();
         const response = new Promise<WriteResponse>((resolve) => {
             port1.onmessage = (event) => resolve(event.data);
