@@ -1,5 +1,23 @@
 import { SAMPLE_RATE } from './dsp/audio';
 
+function writeIntegerSamples(
+    target: Uint8Array,
+    samples: Float32Array,
+    sampleBytes: number,
+    frameBytes: number,
+): void {
+    const fullScale = 2 ** (8 * sampleBytes - 1);
+    for (let frame = 0; frame < samples.length; frame++) {
+        const value = Math.max(
+            -fullScale,
+            Math.min(fullScale - 1, Math.round(samples[frame] * fullScale)),
+        );
+        for (let byteIndex = 0; byteIndex < sampleBytes; byteIndex++) {
+            target[frame * frameBytes + byteIndex] = value >> (8 * byteIndex);
+        }
+    }
+}
+
 /** A plain WAV file: integer PCM at 16 or 24 bits, or float at 32. */
 export function encodeWav(
     channels: Float32Array[],
@@ -23,14 +41,10 @@ export function encodeWav(
     file.write('data', 36);
     file.writeUInt32LE(file.length - headerBytes, 40);
 
-    const fullScale = 2 ** (bitDepth - 1);
     channels.forEach((samples, channelIndex) => {
-        samples.forEach((value, frame) => {
-            const offset = headerBytes + frame * frameBytes + channelIndex * sampleBytes;
-            const integerValue = Math.min(fullScale - 1, Math.round(value * fullScale));
-            if (isFloat) file.writeFloatLE(value, offset);
-            else file.writeIntLE(integerValue, offset, sampleBytes);
-        });
+        const channelData = file.subarray(headerBytes + channelIndex * sampleBytes);
+        if (isFloat) samples.forEach((value, i) => channelData.writeFloatLE(value, i * frameBytes));
+        else writeIntegerSamples(channelData, samples, sampleBytes, frameBytes);
     });
     return file;
 }

@@ -8,3 +8,7 @@ export const CATALOGUE_DIRECTORY = path.join(GENERATED_DIRECTORY, 'catalogue');
 export function getFactoryAudioPath(hash: string): string {
     return path.join(AUDIO_DIRECTORY, `${hash}.wav`);
 }
+
+export function getCataloguePath(remoteKey: string): string {
+    return path.join(CATALOGUE_DIRECTORY, `${remoteKey}.beatslate`);
+}

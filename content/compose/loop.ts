@@ -59,7 +59,8 @@ function getStepSeconds(stepIndex: number, { bpm, swing }: Loop): number {
     return (swungIndex / STEPS_PER_BAR) * BEATS_PER_BAR * (60 / bpm);
 }
 
-function getUnitVelocity({ articulation }: Hit): number {
+/** Linear in velocity, as in the engine. */
+function getHitGain({ articulation }: Hit): number {
     return articulation.accent ? 1 : articulation.velocity / MAX_VELOCITY;
 }
 
@@ -74,7 +75,7 @@ function createHitRenderer(layer: Layer, loop: Loop, getAudio: AudioLookup): (hi
     return (hit) => {
         const event = {
             gateSeconds: getStepSeconds(hit.stepCount, { ...loop, swing: 0 }),
-            velocity: getUnitVelocity(hit),
+            velocity: Math.sqrt(getHitGain(hit)),
         };
         const clips = hit.notes.map((note, noteIndex) => {
             const key = `${note} ${event.gateSeconds} ${event.velocity}`;
@@ -98,7 +99,7 @@ function renderPhrase(layer: Layer, loop: Loop, getAudio: AudioLookup): Audio {
     for (const hit of hits) {
         const audio = renderHit(hit);
         for (let stepIndex = hit.stepIndex; stepIndex < loopStepCount; stepIndex += stepCount) {
-            const gain = getUnitVelocity(hit) ** 1.5 * (1 - GAIN_VARIATION * getRandom());
+            const gain = getHitGain(hit) * (1 - GAIN_VARIATION * getRandom());
             clips.push({ audio, gain, startFrame: countFrames(getStepSeconds(stepIndex, loop)) });
         }
     }

@@ -11,8 +11,8 @@ import { DEFAULT_VELOCITY, type Step } from '@/music/pattern';
 
 export const STEPS_PER_BAR = 16;
 
-const SOFT_VELOCITY = 76;
-const GHOST_VELOCITY = 52;
+const SOFT_VELOCITY = 68;
+const GHOST_VELOCITY = 36;
 
 type Articulation = Pick<Step, 'velocity'> & Partial<Step>;
 

@@ -57,11 +57,12 @@ export function renderOscillator(
     const table = getWavetable(waveform, harmonicCount);
 
     const output = new Float32Array(frequencies.length);
+    const entriesPerHz = TABLE_LENGTH / SAMPLE_RATE;
     let position = startPhase * TABLE_LENGTH;
     for (let i = 0; i < output.length; i++) {
         const index = Math.floor(position);
         output[i] = table[index] + (table[index + 1] - table[index]) * (position - index);
-        position += frequencies[i] * (TABLE_LENGTH / SAMPLE_RATE);
+        position += frequencies[i] * entriesPerHz;
         if (position >= TABLE_LENGTH) position -= TABLE_LENGTH;
     }
     return [output];

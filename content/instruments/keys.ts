@@ -4,7 +4,8 @@ import { createSubtractiveSynth } from '../synths/subtractive';
 
 export const TINE_PIANO = createFmSynth({
     pairs: [
-        { ratio: 1, indexRange: [2.4, 0.8], indexDecaySeconds: 2.2, decaySeconds: 6, gain: 1 },
+        { ratio: 1, indexRange: [2.8, 1], indexDecaySeconds: 2.2, decaySeconds: 6, gain: 1 },
+        { ratio: 5, indexRange: [1.2, 0.3], indexDecaySeconds: 1.5, decaySeconds: 3, gain: 0.25 },
         { ratio: 14, indexRange: [0.9, 0], indexDecaySeconds: 0.45, decaySeconds: 3, gain: 0.3 },
     ],
     releaseSeconds: 0.25,

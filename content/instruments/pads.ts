@@ -3,7 +3,7 @@ import { AH_FORMANTS } from './leads';
 
 export const WARM_PAD = createSubtractiveSynth({
     oscillators: [...createUnison(3, 9, 0.9), { waveform: 'triangle', gain: 0.5 }],
-    filter: { cutoffHz: 1100, sweep: { octaves: 1.2, attack: 0.6, decay: 6 } },
+    filter: { cutoffHz: 1500, sweep: { octaves: 1.2, attack: 0.6, decay: 6 } },
     envelope: { attack: 0.09, decay: 4, sustain: 0.8, release: 0.8 },
 });
 
@@ -35,7 +35,7 @@ export const CHOIR_PAD = createSubtractiveSynth({
 
 export const POLY_STAB = createSubtractiveSynth({
     oscillators: [...createUnison(3, 8, 0.8), { waveform: 'pulse', gain: 0.5 }],
-    filter: { cutoffHz: 800, q: 1.4, sweep: { octaves: 3, decay: 0.7 } },
+    filter: { cutoffHz: 1150, q: 1.4, sweep: { octaves: 3, decay: 0.7 } },
     envelope: { attack: 0.002, decay: 1, sustain: 0.1, release: 0.22 },
 });
 

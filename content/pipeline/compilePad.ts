@@ -10,7 +10,7 @@ import type { RenderedSound } from './renderSounds';
 /** The loudness of a pad at levelDb 0. It leaves the headroom that a full mix needs. */
 const REFERENCE_LOUDNESS_DB = -16;
 
-function compilePattern(phrase: string, rootNote = ROOT_NOTE): Pattern {
+function compilePattern(phrase: string, rootNote: number): Pattern {
     const { hits, stepCount } = parsePhrase(phrase);
     const steps = hits.map(({ stepIndex, articulation, notes, sliceId }) => {
         if (notes.length > 1) throw new Error(`Expected one note per step in "${phrase}"`);
@@ -31,6 +31,7 @@ function createEqualSlices(frameCount: number, sliceCount: number): Slice[] {
 export function compilePad(padSpec: PadSpec, { sound, spec, loudnessDb }: RenderedSound): Pad {
     const { role, levelDb, edits, sliceCount = 0, patterns } = padSpec;
     const defaults = createEmptyPad(0);
+    const rootNote = (spec.notes?.[0] ?? ROOT_NOTE) + (edits?.tuneSemis ?? 0);
     const totalGainDb = REFERENCE_LOUDNESS_DB + levelDb - loudnessDb;
     // The fader stops at unity, so the sample's gain knob supplies any boost.
     const gainDb = Math.max(0, Math.ceil(totalGainDb));
@@ -52,9 +53,7 @@ export function compilePad(padSpec: PadSpec, { sound, spec, loudnessDb }: Render
         keyboardMode: spec.notes !== undefined,
         sends: padSpec.sends ?? defaults.sends,
         patterns: patterns
-            ? VARIATION_NAMES.map((name) =>
-                  compilePattern(patterns[name] ?? patterns.A, spec.notes?.[0]),
-              )
+            ? VARIATION_NAMES.map((name) => compilePattern(patterns[name] ?? patterns.A, rootNote))
             : defaults.patterns,
     };
 }

@@ -1,16 +1,31 @@
 import { rmSync } from 'node:fs';
 import { GENERATED_DIRECTORY } from '../paths';
-import { BUILT_IN_SCENE_SPECS } from '../scenes';
+import { BUILT_IN_SCENE_SPECS, CATALOGUE_SCENE_SPECS } from '../scenes';
 import { LIBRARY_SOUND_SPECS } from '../sounds/library';
 import { compileScene } from './compileScene';
 import { renderSounds } from './renderSounds';
+import { writeCatalogue } from './writeCatalogue';
 import { writeFactory } from './writeFactory';
 
 export async function generateContent(): Promise<void> {
-    const sceneSoundSpecs = BUILT_IN_SCENE_SPECS.flatMap((spec) => spec.sounds);
-    const library = await renderSounds([...LIBRARY_SOUND_SPECS, ...sceneSoundSpecs], 'builtin');
-    const scenes = BUILT_IN_SCENE_SPECS.map((spec) => compileScene(spec, 'builtin', library));
+    const bundledSpecs = [
+        ...LIBRARY_SOUND_SPECS,
+        ...BUILT_IN_SCENE_SPECS.flatMap((scene) => scene.sounds),
+    ];
+    const bundledSounds = await renderSounds(bundledSpecs, 'builtin');
+    const builtInScenes = BUILT_IN_SCENE_SPECS.map((scene) =>
+        compileScene(scene, 'builtin', bundledSounds),
+    );
 
+    const catalogueSpecs = CATALOGUE_SCENE_SPECS.flatMap((scene) => scene.sounds);
+    const catalogueSounds = await renderSounds(catalogueSpecs, 'downloaded', bundledSounds);
+    const allSounds = [...bundledSounds, ...catalogueSounds];
+    const catalogueScenes = CATALOGUE_SCENE_SPECS.map((scene) =>
+        compileScene(scene, 'downloaded', allSounds),
+    );
+
+    // The previous output stays until here, so a mistake in a score leaves a working app.
     rmSync(GENERATED_DIRECTORY, { recursive: true, force: true });
-    writeFactory(library, scenes);
+    writeFactory(bundledSounds, builtInScenes);
+    await writeCatalogue(allSounds, catalogueScenes);
 }

@@ -11,7 +11,7 @@ import { applyFilter } from '../dsp/filter';
 import { measurePeak, normalizeLoudness, normalizePeak, saturateAudio } from '../dsp/level';
 import type { SoundCategory } from '../factorySound';
 
-export const PEAK_CEILING_DB = -1;
+const PEAK_CEILING = convertDbToGain(-1);
 
 /** The loudness offsets make a kit of any sounds roughly balanced at equal pad volumes. */
 export const CATEGORY_TARGETS: Record<SoundCategory, { loudnessDb: number; highPassHz: number }> = {
@@ -32,9 +32,10 @@ export const CATEGORY_TARGETS: Record<SoundCategory, { loudnessDb: number; highP
     Loops: { loudnessDb: -14, highPassHz: 20 },
 };
 
-const ONSET_THRESHOLD_DB = -30;
+const ONSET_THRESHOLD_DB = -22;
 const TAIL_THRESHOLD_DB = -54;
-const PRE_ROLL_SECONDS = 0.0005;
+const PRE_ROLL_SECONDS = 0.001;
+const FILTER_SETTLING_SECONDS = 0.5;
 const FADE_OUT_SECONDS = 0.015;
 const SOFT_CLIP_DRIVES = [0.7, 1, 1.4, 2, 2.8, 4];
 
@@ -63,15 +64,18 @@ function removeDcOffset(channel: Float32Array): Float32Array {
     );
 }
 
+function limitPeak(audio: Audio): Audio {
+    return measurePeak(audio) > PEAK_CEILING ? normalizePeak(audio, PEAK_CEILING) : audio;
+}
+
 /** Reaches `loudnessDb` under the ceiling, with the least soft clipping that allows it. */
 function matchLoudness(audio: Audio, loudnessDb: number): Audio {
-    const ceiling = convertDbToGain(PEAK_CEILING_DB);
     let matched = normalizeLoudness(audio, loudnessDb);
     for (const drive of SOFT_CLIP_DRIVES) {
-        if (measurePeak(matched) <= ceiling) return matched;
+        if (measurePeak(matched) <= PEAK_CEILING) return matched;
         matched = normalizeLoudness(saturateAudio(audio, drive), loudnessDb);
     }
-    return normalizePeak(matched, Math.min(ceiling, measurePeak(matched)));
+    return limitPeak(matched);
 }
 
 export function masterOneShot(audio: Audio, category: SoundCategory): Audio {
@@ -83,8 +87,11 @@ export function masterOneShot(audio: Audio, category: SoundCategory): Audio {
 export function masterLoop(audio: Audio): Audio {
     const { loudnessDb, highPassHz } = CATEGORY_TARGETS.Loops;
     const frameCount = audio[0].length;
-    // The second of two passes starts with the filter state of the loop's end, so it has no seam.
-    const twoPasses = mixClips([{ audio }, { audio, startFrame: frameCount }]);
-    const filtered = applyFilter(twoPasses, 'highPass', highPassHz);
-    return matchLoudness(sliceAudio(filtered, frameCount, 2 * frameCount), loudnessDb);
+    // The filter first runs over the loop's end, so that its state is continuous at the seam.
+    const leadInFrames = countFrames(FILTER_SETTLING_SECONDS);
+    const leadIn = sliceAudio(audio, frameCount - leadInFrames, frameCount);
+    const extended = mixClips([{ audio: leadIn }, { audio, startFrame: leadInFrames }]);
+    const filtered = applyFilter(extended, 'highPass', highPassHz);
+    const loop = sliceAudio(filtered, leadInFrames, leadInFrames + frameCount);
+    return limitPeak(normalizeLoudness(loop, loudnessDb));
 }

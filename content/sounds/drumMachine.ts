@@ -1,6 +1,4 @@
 import { parseNote } from '../compose/notation';
-import { fadeOut } from '../dsp/audio';
-import { addReverb } from '../dsp/reverb';
 import { renderCrash, renderHiHat, renderTambourine } from '../synths/cymbals';
 import {
     renderClap,
@@ -22,8 +20,8 @@ const KICK = {
     note: G1,
     sweepRatio: 4.5,
     sweepSeconds: 0.16,
-    holdSeconds: 0.04,
-    decaySeconds: 0.34,
+    holdSeconds: 0.045,
+    decaySeconds: 0.4,
     clickGain: 0.3,
     drive: 1.8,
 };
@@ -128,12 +126,6 @@ export const DRUM_MACHINE_SOUNDS = [
                 noiseBandHz: [400, 5500],
                 noiseGain: 1.3,
             }),
-        'Gated Snare': (getAudio) =>
-            fadeOut(
-                addReverb(getAudio('Fat Snare'), { decaySeconds: 2.5, levelDb: -5 }),
-                0.08,
-                0.34,
-            ),
         'Rim Click': () => renderStruckDrum({ note: G4, modes: RIM, strike: STICK }),
     }),
     ...defineSounds('Claps', {
@@ -143,8 +135,6 @@ export const DRUM_MACHINE_SOUNDS = [
             renderClap({ centreHz: 1600, spacingSeconds: 0.006, decaySeconds: 0.17, width: 0 }),
         'Wide Clap': () =>
             renderClap({ centreHz: 1300, spacingSeconds: 0.008, decaySeconds: 0.3, width: 0.6 }),
-        'Hall Clap': (getAudio) =>
-            addReverb(getAudio('Machine Clap'), { decaySeconds: 0.9, levelDb: -9 }),
     }),
     ...defineSounds('Hats', {
         'Machine Hat': () =>

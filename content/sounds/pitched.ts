@@ -15,7 +15,7 @@ const FADE_FRACTION = 0.45;
 type PitchedSound = [instrument: Instrument, chord: string, seconds: number];
 
 /** Each sound's root is a C, so that the keyboard's note names hold. */
-export function definePitchedSounds(
+function definePitchedSounds(
     category: SoundCategory,
     sounds: Record<string, PitchedSound>,
 ): SoundSpec[] {
@@ -74,14 +74,16 @@ export const PITCHED_SOUNDS = [
         'Voice Oh': [leads.OH_VOICE, 'C4', 0.9],
     }),
     ...definePitchedSounds('Pads', {
-        'Warm Pad': [pads.WARM_PAD, 'C3+C4', 2],
-        'String Pad': [pads.STRING_PAD, 'C4', 2],
-        'Glass Pad': [pads.GLASS_PAD, 'C4', 2],
-        'Choir Pad': [pads.CHOIR_PAD, 'C4', 2],
+        'Warm Pad': [pads.WARM_PAD, 'C3+C4', 3],
+        'String Pad': [pads.STRING_PAD, 'C4', 3],
+        'Glass Pad': [pads.GLASS_PAD, 'C4', 3],
+        'Choir Pad': [pads.CHOIR_PAD, 'C4', 3],
     }),
     ...definePitchedSounds('Stabs', {
         'Minor Stab': [pads.POLY_STAB, 'C4+Eb4+G4+Bb4', 0.5],
         'Major Stab': [pads.POLY_STAB, 'C4+E4+G4+D5', 0.5],
+        'Suspended Stab': [pads.POLY_STAB, 'C4+F4+G4+Bb4', 0.5],
+        'Guitar Chop': [plucks.MUTED_GUITAR, 'C5+G4+Eb5+G5', 0.3],
         'Dub Stab': [pads.DUB_STAB, 'C4+G3+Eb4+G4', 0.45],
         'Rave Stab': [pads.RAVE_STAB, 'C4+C3+G4+Eb5', 0.5],
         'Brass Stab': [pads.SYNTH_BRASS, 'C4+G4+C5', 0.5],

@@ -1,9 +1,13 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import { type Audio, fadeOut, getDurationSeconds, mixToMono, SAMPLE_RATE } from '../dsp/audio';
+import { applyFilter } from '../dsp/filter';
 import { resampleAudio } from '../dsp/resample';
 import { SOUND_CATEGORIES, type SoundCategory } from '../factorySound';
 import type { SoundSpec } from './soundSpec';
+
+/** The recorded effects have turntable and wind rumble below this frequency. */
+const FX_RUMBLE_HZ = 160;
 
 type Recording = [name: string, fileName: string, freesoundAuthor: string, maxSeconds?: number];
 
@@ -17,6 +21,9 @@ const RECORDINGS: Partial<Record<SoundCategory, Recording[]>> = {
         ['Dusty Kick', 'bd_zome', 'Dolfeus'],
         ['Crunch Kick', 'bd_sone', 'soneproject'],
         ['Jazz Kick', 'bd_jazz', 'tripjazz', 0.5],
+        ['Warm Kick', 'bd_gas', 'menegass'],
+        ['Short Kick', 'bd_zum', 'n1ghthawk'],
+        ['Soft Kick', 'drum_bass_soft', 'menegass', 0.45],
         ['Heavy Kick', 'drum_heavy_kick', 'Zajo'],
         ['Studio Kick', 'drum_bass_hard', 'menegass', 0.5],
     ],
@@ -27,6 +34,7 @@ const RECORDINGS: Partial<Record<SoundCategory, Recording[]>> = {
         ['Dusty Snare', 'sn_zome', 'Dolfeus'],
         ['Heavy Snare', 'sn_dub', 'Adriak909'],
         ['Room Snare', 'sn_generic', 'hullum'],
+        ['Noise Snare', 'elec_snare', 'looppool'],
         ['Circuit Snare', 'elec_hi_snare', 'looppool'],
     ],
     Claps: [
@@ -42,12 +50,17 @@ const RECORDINGS: Partial<Record<SoundCategory, Recording[]>> = {
         ['Loose Hat', 'hat_cats', 'TheEndOfACycle'],
         ['Bronze Hat', 'hat_zild', 'pjcohen'],
         ['Static Hat', 'hat_cab', 'cabled_mess'],
+        ['Tick Hat', 'hat_bdu', 'bdu'],
+        ['Dark Hat', 'hat_zan', 'zinzan_101'],
+        ['Dry Hat', 'hat_gnu', 'gnuoctathorpe'],
+        ['Chip Hat', 'hat_star', 'IanStarGem'],
         ['Raw Hat', 'hat_raw', 'cabled_mess'],
         ['Sizzle Hat', 'hat_gump', 'zgump'],
     ],
     Cymbals: [
         ['Studio Crash', 'drum_splash_hard', 'menegass', 2],
         ['Soft Crash', 'drum_splash_soft', 'menegass', 1.4],
+        ['Trash Cymbal', 'elec_cymbal', 'looppool'],
         ['Ride Bell', 'drum_cymbal_hard', 'menegass', 1.2],
         ['Light Ride', 'drum_cymbal_soft', 'menegass', 0.9],
         ['Jazz Ride', 'ride_tri', 'trivialAccapella', 1.6],
@@ -62,7 +75,8 @@ const RECORDINGS: Partial<Record<SoundCategory, Recording[]>> = {
         ['Cowbell', 'drum_cowbell', 'Neotone'],
         ['Hollow Knock', 'elec_wood', 'looppool'],
         ['Pop', 'elec_pop', 'looppool'],
-        ['Droplet', 'elec_plip', 'looppool'],
+        ['Bong', 'elec_bong', 'looppool'],
+        ['Thud', 'perc_impact1', 'hullum', 0.6],
         ['Flick', 'elec_flip', 'looppool'],
         ['Scrap Hit', 'perc_impact2', 'hullum', 0.6],
     ],
@@ -70,6 +84,9 @@ const RECORDINGS: Partial<Record<SoundCategory, Recording[]>> = {
         ['Scratch', 'vinyl_scratch', 'hello_flowers'],
         ['Backspin', 'vinyl_backspin', 'il112'],
         ['Swoosh', 'perc_swoosh', 'hullum'],
+        ['Ping', 'elec_ping', 'looppool'],
+        ['Whip', 'perc_swash', 'qubodup'],
+        ['Rewind', 'vinyl_rewind', 'TasmanianPower', 1.6],
         ['Blip', 'elec_blip', 'looppool'],
         ['Twang', 'elec_twang', 'looppool'],
     ],
@@ -96,7 +113,10 @@ export const RECORDED_SOUNDS: SoundSpec[] = SOUND_CATEGORIES.flatMap((category) 
     (RECORDINGS[category] ?? []).map((recording) => ({
         name: recording[0],
         category,
-        render: () => decodeRecording(recording),
+        async render() {
+            const audio = await decodeRecording(recording);
+            return category === 'FX' ? applyFilter(audio, 'highPass', FX_RUMBLE_HZ) : audio;
+        },
     })),
 );
 

@@ -1,4 +1,4 @@
-import { countFrames, mixToMono, reverseAudio, sliceAudio } from '../dsp/audio';
+import { mixToMono } from '../dsp/audio';
 import {
     renderDownSweep,
     renderImpact,
@@ -14,10 +14,6 @@ const BAR_SECONDS = 2;
 export const TRANSITION_SOUNDS = defineSounds('FX', {
     Riser: () => renderRiser(BAR_SECONDS),
     'Down Sweep': () => mixToMono(renderDownSweep(BAR_SECONDS)),
-    'Reverse Crash': (getAudio) =>
-        reverseAudio(
-            sliceAudio(mixToMono(getAudio('Wide Crash')), 0, countFrames(BAR_SECONDS / 2)),
-        ),
     Impact: () => renderImpact(1.4),
     'Sub Drop': () => renderPitchDrop('triangle', 131, 33, 1.2),
     Laser: () => renderPitchDrop('saw', 4200, 130, 0.22),

@@ -87,7 +87,7 @@ export function createStringModes(model: StringModel): (event: NoteEvent) => Mod
             const hz = ratio * convertNoteToHz(note);
             const rollOff = 1 / (1 + (hz / (model.brightnessHz * velocity)) ** 2);
             const gain =
-                (rollOff * Math.sin(Math.PI * harmonic * model.position)) / harmonic ** 1.4;
+                (rollOff * Math.sin(Math.PI * harmonic * model.position)) / harmonic ** 1.2;
             const decaySeconds = model.decaySeconds / (1 + hz / model.dampingHz);
             modes.push([ratio, gain, decaySeconds]);
             if (model.unisonCents) {

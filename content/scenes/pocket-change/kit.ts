@@ -7,8 +7,8 @@ export const KIT_PADS: PadSpec[] = [
     {
         name: 'Kick',
         role: 'drums',
-        sound: 'Heavy Kick',
-        levelDb: 1,
+        sound: 'Knock Kick',
+        levelDb: 0.5,
         sends: [0, 0, 0.7, 0.3],
         patterns: {
             A: 'X... ...o ..X. .... | X..o .... o.X. ...-',
@@ -20,8 +20,8 @@ export const KIT_PADS: PadSpec[] = [
     {
         name: 'Snare',
         role: 'snare',
-        sound: 'Studio Snare',
-        levelDb: -1,
+        sound: 'Smack Snare',
+        levelDb: -0.5,
         sends: [0.2, 0, 0.7, 0.3],
         patterns: {
             A: '.... X... .... X... | .... X..- .... X...',
@@ -65,7 +65,7 @@ export const KIT_PADS: PadSpec[] = [
         name: 'Clap',
         role: 'snare',
         sound: 'Wide Clap',
-        levelDb: -5,
+        levelDb: -6,
         sends: [0.3, 0, 1, 0],
         patterns: {
             A: REST,
