@@ -1,6 +1,9 @@
 import { test as baseTest, expect } from '@playwright/test';
 import { AppDriver } from './AppDriver';
 
+/** React's development build logs this for the SVG group inside the progress ring's library. */
+const SVG_LIBRARY_WARNING = /Invalid DOM property.*transform-origin/;
+
 interface Fixtures {
     app: AppDriver;
     /** Console errors that the test provokes, such as the browser's log of a failed request. */
@@ -14,7 +17,8 @@ export const test = baseTest.extend<Fixtures>({
         const errors: string[] = [];
         page.on('pageerror', (error) => errors.push(error.stack ?? error.message));
         page.on('console', (message) => {
-            if (message.type() === 'error') errors.push(message.text());
+            const text = message.text();
+            if (message.type() === 'error' && !SVG_LIBRARY_WARNING.test(text)) errors.push(text);
         });
         await runTest(await AppDriver.attach(page));
         expect(errors.filter((text) => !expectedConsoleErrors?.test(text))).toEqual([]);

@@ -6,7 +6,7 @@ import { showMessage } from './dialogStore';
 import { editScene, getScene } from './sceneStore';
 
 /** Resolves to false, after telling the user, if the edit would take the scene past its limit. */
-async function editWithinLimit(edit: SceneEdit): Promise<boolean> {
+export async function editWithinLimit(edit: SceneEdit): Promise<boolean> {
     const editedScene = edit(getScene());
     if (exceedsSceneLimit(editedScene)) {
         await showMessage({ title: 'This scene is full', message: SCENE_LIMIT_MESSAGE });
