@@ -1,5 +1,5 @@
 import { writeExportFile } from '@/services/sharing/exportFile';
-import { createSafeFileName } from '@/services/sharing/fileName';
+import { createSafeFileName, findUnusedFileName } from '@/services/sharing/fileName';
 import { expect, test } from '@jest/globals';
 import fc from 'fast-check';
 import { writeFile } from 'node:fs/promises';
@@ -35,4 +35,10 @@ test('a failed export leaves no file', async () => {
     });
     await expect(exportResult).rejects.toThrow('Interrupted');
     expect(listFilePaths(rootDirectory)).toEqual([]);
+});
+
+test('a file name that is in use gets the first free number', () => {
+    expect(findUnusedFileName('Set 1.5.wav', ['set 1.5.WAV', 'Set 1.5 2.wav'])).toBe(
+        'Set 1.5 3.wav',
+    );
 });

@@ -18,3 +18,13 @@ export function createSafeFileName(text: string, extension: string): string {
         .replace(WINDOWS_DEVICE_NAME, '$1_');
     return `${baseName || 'Untitled'}.${extension}`;
 }
+
+/** Numbers `fileName` if it is among `usedNames`. Case is ignored, as on shared storage. */
+export function findUnusedFileName(fileName: string, usedNames: string[]): string {
+    const lowercaseNames = new Set(usedNames.map((name) => name.toLowerCase()));
+    let candidate = fileName;
+    for (let number = 2; lowercaseNames.has(candidate.toLowerCase()); number++) {
+        candidate = fileName.replace(/(\.[^.]*)?$/, ` ${number}$1`);
+    }
+    return candidate;
+}

@@ -1,28 +1,23 @@
 import { getFile } from '@/services/files/opfs/handles';
 import type { ExportedFile } from './exportFile';
+import { saveFile } from './saveFile';
 
-/** Safari resolves the URL only after the user has allowed the download. */
-const OBJECT_URL_LIFETIME_MS = 60_000;
-
-function downloadFile(file: File): void {
-    const link = document.createElement('a');
-    link.href = URL.createObjectURL(file);
-    link.download = file.name;
-    link.click();
-    setTimeout(() => URL.revokeObjectURL(link.href), OBJECT_URL_LIFETIME_MS);
+/** Resolves to false if the browser does not open the sheet. */
+async function openShareSheet({ path, mimeType }: ExportedFile): Promise<boolean> {
+    const storedFile = await getFile(path);
+    const files = [new File([storedFile], storedFile.name, { type: mimeType })];
+    if (!navigator.canShare?.({ files })) return false;
+    try {
+        await navigator.share({ files });
+        return true;
+    } catch (error) {
+        // Browsers refuse some file types, and any share long after the tap that asked for it.
+        return error instanceof DOMException && error.name === 'AbortError';
+    }
 }
 
 /** Opens the share sheet on touch devices. Desktop share sheets cannot save, so those download. */
-export async function shareFile({ path, mimeType }: ExportedFile): Promise<void> {
-    const storedFile = await getFile(path);
-    const file = new File([storedFile], storedFile.name, { type: mimeType });
-    const isTouchDevice = matchMedia('(pointer: coarse)').matches;
-    if (!isTouchDevice || !navigator.canShare?.({ files: [file] })) return downloadFile(file);
-    try {
-        await navigator.share({ files: [file] });
-    } catch (error) {
-        // Browsers refuse some file types, and any share long after the tap that asked for it.
-        const isDismissed = error instanceof DOMException && error.name === 'AbortError';
-        if (!isDismissed) downloadFile(file);
-    }
+export async function shareFile(file: ExportedFile): Promise<void> {
+    const isShared = matchMedia('(pointer: coarse)').matches && (await openShareSheet(file));
+    if (!isShared) await saveFile(file);
 }
