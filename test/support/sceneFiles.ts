@@ -15,7 +15,7 @@ export interface SceneFileContents {
     wavFiles: Buffer[];
 }
 
-function encodeChunk(id: string, ...parts: Buffer[]): Buffer {
+export function encodeChunk(id: string, ...parts: Buffer[]): Buffer {
     const body = Buffer.concat(parts);
     const header = Buffer.alloc(CHUNK_HEADER_BYTES, id);
     header.writeUInt32LE(body.length, 4);
