@@ -11,6 +11,11 @@ import { router } from 'expo-router';
 /** How long an activation holds a Direct pad, since a screen reader has no press and release. */
 const ACTIVATION_HOLD_MS = 600;
 
+/** Waits a frame: in a browser, rendering the selection would delay the other fingers of a chord. */
+export function selectTouchedPad(padIndex: number): void {
+    requestAnimationFrame(() => selectPad(padIndex));
+}
+
 export function openPadSettings(padIndex: number): void {
     selectPad(padIndex);
     router.navigate('/pad-settings');

@@ -1,14 +1,15 @@
+import { useSwipeGestures } from '@/contexts/SwipeContext';
 import { DEFAULT_VELOCITY } from '@/music/pattern';
 import { getServices } from '@/services/services';
 import { useScene } from '@/stores/sceneStore';
-import { selectPad } from '@/stores/selectionStore';
 import { OPCODES } from '@engine/protocol/commands';
 import { MAX_VELOCITY } from '@engine/protocol/limits';
 import { useCallback, useEffect } from 'react';
+import { Platform } from 'react-native';
 import { Gesture, PointerType } from 'react-native-gesture-handler';
 import { interpolate, makeMutable, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN, scheduleOnUI } from 'react-native-worklets';
-import { handlePadLongPress, openSilentPad } from './padActions';
+import { handlePadLongPress, openSilentPad, selectTouchedPad } from './padActions';
 
 const LONG_PRESS_MS = 500;
 const MIN_POSITION_VELOCITY = 24;
@@ -27,6 +28,7 @@ interface PadGestureOptions {
 /** Sends touches to the engine from the UI thread, so a busy JS thread never delays a hit. */
 export function usePadGesture(padIndex: number, { isPlayable, height }: PadGestureOptions) {
     const { sendCommand } = getServices().engineHost;
+    const swipeGestures = useSwipeGestures();
     const hasPositionVelocity = useScene((scene) => scene.velocityFromPosition);
     const touch = useSharedValue<'none' | 'silent' | 'sounding'>('none');
 
@@ -43,7 +45,10 @@ export function usePadGesture(padIndex: number, { isPlayable, height }: PadGestu
     // A pad that unmounts under a finger, on rotation or a tab change, gets no touch-up.
     useEffect(() => () => scheduleOnUI(finishTouch, releasePad), [finishTouch]);
 
+    // On phones, activating cancels the swipe, and a blocking relation would make iOS hold back
+    // repeated hits until every finger has lifted.
     const press = Gesture.Manual()
+        .blocksExternalGesture(...(Platform.OS === 'web' ? swipeGestures : []))
         .onTouchesDown(({ changedTouches, pointerType }, stateManager) => {
             // Keys reach the pad as an activation.
             if (pointerType === PointerType.KEY) return stateManager.fail();
@@ -57,9 +62,8 @@ export function usePadGesture(padIndex: number, { isPlayable, height }: PadGestu
             isLoneTouch.set(touchedPadCount.get() === 0);
             if (touch.get() === 'none') touchedPadCount.set(touchedPadCount.get() + 1);
             touch.set(isPlayable ? 'sounding' : 'silent');
-            // Activating cancels the tab swipe for this touch.
             stateManager.activate();
-            scheduleOnRN(selectPad, padIndex);
+            scheduleOnRN(selectTouchedPad, padIndex);
         })
         .onTouchesUp(({ numberOfTouches }, stateManager) => {
             if (numberOfTouches > 0) return;

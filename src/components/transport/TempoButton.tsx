@@ -10,6 +10,7 @@ import { router } from 'expo-router';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
 
 const DRAG_THRESHOLD = 8;
 const POINTS_PER_BPM = 4;
@@ -22,17 +23,17 @@ export function TempoButton() {
     const swipeGestures = useSwipeGestures();
     const { getGestureId, finishGesture } = useGestureId();
     const initialBpm = useSharedValue(bpm);
+    const applyDraggedTempo = (draggedBpm: number) => setTempo(draggedBpm, getGestureId());
 
     const drag = Gesture.Pan()
-        .runOnJS(true)
         .minDistance(DRAG_THRESHOLD)
         .blocksExternalGesture(...swipeGestures)
         .onStart(() => initialBpm.set(bpm))
         .onUpdate(({ translationX, translationY }) => {
             const change = (translationX - translationY) / POINTS_PER_BPM;
-            setTempo(Math.round(initialBpm.get() + change), getGestureId());
+            scheduleOnRN(applyDraggedTempo, Math.round(initialBpm.get() + change));
         })
-        .onEnd(finishGesture);
+        .onEnd(() => scheduleOnRN(finishGesture));
 
     return (
         <GestureDetector gesture={drag}>
