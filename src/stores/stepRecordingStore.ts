@@ -11,7 +11,7 @@ import { getSetting, useSettingsStore } from './settingsStore';
 
 const MAX_CAPTURE_NOTE_COUNT = 512;
 
-const useStepRecordingStore = create(() => ({ isRecording: false }));
+const useStepRecordingStore = create(() => ({ isRecording: false, isRecordingLoop: false }));
 
 /** One cycle of a pattern, which is one undo entry. */
 let currentPass: { gestureId: GestureId; endBeats: number } | null = null;
@@ -22,13 +22,14 @@ export function useIsRecordingSteps(): boolean {
 }
 
 function syncEngine(): void {
-    const { isRecording } = useStepRecordingStore.getState();
+    const { isRecording, isRecordingLoop } = useStepRecordingStore.getState();
     const mode = getSetting('metronomeMode');
     sendCommands(
         { type: 'setStepRecording', isEnabled: isRecording },
         {
             type: 'setMetronome',
-            isEnabled: mode === 'always' || (mode === 'recording' && isRecording),
+            isEnabled:
+                mode === 'always' || (mode === 'recording' && (isRecording || isRecordingLoop)),
             level: getSetting('metronomeLevel'),
         },
     );
@@ -37,6 +38,12 @@ function syncEngine(): void {
 function setIsRecording(isRecording: boolean): void {
     currentPass = null;
     useStepRecordingStore.setState({ isRecording });
+    syncEngine();
+}
+
+/** A Loop-sync microphone take counts as recording for the metronome. */
+export function setIsRecordingLoop(isRecordingLoop: boolean): void {
+    useStepRecordingStore.setState({ isRecordingLoop });
     syncEngine();
 }
 
