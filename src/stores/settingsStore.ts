@@ -12,12 +12,15 @@ const settingsSchema = z.object({
     metronomeLevel: z.number().min(0).max(1).catch(0.7),
     metronomeMode: z.enum(['off', 'recording', 'always']).catch('recording'),
     isCountInEnabled: z.boolean().catch(true),
+    dismissedHintCount: z.int().min(0).catch(0),
 });
 
 export type Settings = z.infer<typeof settingsSchema>;
 
+export const DEFAULT_SETTINGS = settingsSchema.parse({});
+
 export const useSettingsStore = create<Settings>(
-    () => readPreference(STORAGE_KEY, settingsSchema) ?? settingsSchema.parse({}),
+    () => readPreference(STORAGE_KEY, settingsSchema) ?? DEFAULT_SETTINGS,
 );
 
 export function getSetting<Key extends keyof Settings>(key: Key): Settings[Key] {

@@ -1,3 +1,4 @@
+import { ACTIVATION_HOLD_MS } from '@/constants/input';
 import { useMeasuredSize } from '@/hooks/useMeasuredSize';
 import { usePadIdentity } from '@/hooks/usePadIdentity';
 import { SEMITONES_PER_OCTAVE } from '@/music/notes';
@@ -14,9 +15,6 @@ import { PianoKey } from './PianoKey';
 import { findKeyAt, layOutKeys } from './pianoLayout';
 import { useComputerKeys } from './useComputerKeys';
 import { useHeldKeys } from './useHeldKeys';
-
-/** How long a key sounds when a screen reader or Enter activates it. */
-const ACTIVATION_HOLD_MS = 400;
 
 interface PianoProps {
     padIndex: number;
