@@ -8,6 +8,7 @@ import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 import { SafeAreaView } from 'react-native-safe-area-context';
+import { AudioProblemBar } from './AudioProblemBar';
 import { TabBar } from './TabBar';
 import { useTabSwipe } from './useTabSwipe';
 
@@ -22,6 +23,7 @@ export function TabContent() {
                 <GestureDetector gesture={swipeGesture} touchAction="pan-y">
                     <View style={tw`flex-1 overflow-hidden`}>
                         <TransportBar />
+                        <AudioProblemBar />
                         <Animated.View role="main" style={[tw`flex-1`, swipeStyle]}>
                             {/* Hidden tabs are unmounted, so their meters and playheads cost nothing. */}
                             <TabSlot

@@ -10,6 +10,7 @@ import { TextTabs } from '@/components/ui/TextTabs';
 import { useLayout } from '@/hooks/useLayout';
 import { useTheme } from '@/hooks/useTheme';
 import { type LibraryTab, selectLibraryTab, useLibraryTabStore } from '@/stores/libraryTabStore';
+import { setEditingPads } from '@/stores/padEditModeStore';
 import { stopPreview } from '@/stores/previewStore';
 import { useSelectedPadIndex } from '@/stores/selectionStore';
 import { useDeferredValue, useEffect, useState } from 'react';
@@ -92,6 +93,8 @@ function TargetPads() {
 export function LibraryScreen() {
     const { tw } = useTheme();
     const { isLandscape } = useLayout();
+    // A sound that was just chosen should be playable, here and on return.
+    useEffect(() => setEditingPads(false), []);
     useEffect(() => stopPreview, []);
 
     const headerActions = (

@@ -8,11 +8,12 @@ import { setEditingPads, useIsEditingPads } from '@/stores/padEditModeStore';
 import { useScene } from '@/stores/sceneStore';
 import { useEffect } from 'react';
 import { View } from 'react-native';
+import { FirstRunHint } from './FirstRunHint';
 import { PadGrid } from './PadGrid';
 
 export function PadPanel() {
     const { tw } = useTheme();
-    const { width } = useLayout();
+    const { width, isShort } = useLayout();
     const sceneName = useScene((scene) => scene.name);
     const isEditing = useIsEditingPads();
     // Other tabs show pads without the toggle, and those must play.
@@ -40,6 +41,7 @@ export function PadPanel() {
                 />
             </View>
             <PadGrid />
+            {!isShort && <FirstRunHint />}
         </View>
     );
 }

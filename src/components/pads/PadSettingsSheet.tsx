@@ -56,7 +56,7 @@ export function PadSettingsSheet() {
             <PadModeSettings padIndex={padIndex} pad={pad} />
             <Row
                 label="Choke group"
-                detail="Pads in a group cut each other off"
+                detail="Its pads cut each other off"
                 trailing={
                     <Stepper
                         label="Choke group"

@@ -1,0 +1,1 @@
+export { SoundCreditsScreen as default } from '@/components/settings/SoundCreditsScreen';
