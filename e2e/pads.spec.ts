@@ -37,15 +37,17 @@ function openToneScene(app) {
     return openTestScene(app, createTestScene(TONE_FREQUENCIES.map((hz) => createTonePad(hz))));
 }
 
-/** The left channel of a factory loop as it should sound at `bpm`. */
-function readLoop(sample, { bpm, sampleRate, seconds }) {
+/** Each bar of a factory loop's left channel, as it should sound at `barFrames` per bar. */
+function readLoopBars(sample, barFrames) {
     const wav = readFileSync(getFactoryAudioPath(sample.hash));
-    const readValue = (time) => {
-        const frame =
-            Math.round((time * sample.sampleRate * bpm) / sample.sourceBpm) % sample.frames;
-        return wav.readInt16LE(WAV_HEADER_BYTES + frame * sample.channels * 2) / 32768;
-    };
-    return createSignal(seconds, readValue, sampleRate);
+    return Array.from({ length: sample.bars }, (_, barIndex) =>
+        Float32Array.from({ length: barFrames - 1 }, (_, frame) => {
+            const sourceFrame = Math.round(
+                ((barIndex + frame / barFrames) * sample.frames) / sample.bars,
+            );
+            return wav.readInt16LE(WAV_HEADER_BYTES + sourceFrame * sample.channels * 2) / 32768;
+        }),
+    );
 }
 
 /** The least-squares gain of `part` in `mix`. */
@@ -57,22 +59,23 @@ function measureGain(mix, part) {
 test('four Loop pads of the first scene play together at its tempo', async ({ app }) => {
     const [{ pads, bpm }] = BUILT_IN_SCENES;
     await app.open();
-    const { left, sampleRate } = await app.audio.record(5, async () => {
+    const { left, sampleRate } = await app.audio.record(4.1, async () => {
         await app.tapPads(1, 2, 3, 4);
         for (const padNumber of [1, 2, 3, 4]) await app.expectPadState(padNumber, 'playing');
     });
 
-    const loops = pads
-        .slice(0, 4)
-        .map((pad) => readLoop(pad.sample, { bpm, sampleRate, seconds: 4 }));
+    const barFrames = (sampleRate * 240) / bpm;
+    const loops = pads.slice(0, 4).map((pad) => readLoopBars(pad.sample, barFrames));
     const [onsetFrame] = findOnsetFrames(left, { threshold: 0.001 });
     const [mix] = Array.from({ length: 64 }, (_, lag) =>
-        left.subarray(Math.max(0, onsetFrame + 8 - lag)),
+        left.subarray(Math.max(0, onsetFrame + 32 - lag)),
     )
-        .map((candidate) => [candidate, measureGain(candidate, loops[0])])
+        .map((candidate) => [candidate, measureGain(candidate, loops[0][0])])
         .reduce((best, next) => (next[1] > best[1] ? next : best));
-    loops.forEach((loop, padIndex) => {
-        expect(measureGain(mix, loop) / pads[padIndex].volume).toBeGreaterThan(0.4);
+    const lastWholeBar = mix.subarray((Math.floor(mix.length / barFrames) - 1) * barFrames);
+    loops.forEach((bars, padIndex) => {
+        const gain = Math.max(...bars.map((bar) => measureGain(lastWholeBar, bar)));
+        expect(gain / pads[padIndex].volume).toBeGreaterThan(0.7);
     });
 });
 

@@ -1,4 +1,5 @@
 import { MAX_NAME_LENGTH, normalizeName } from '@/music/name';
+import { PAD_INDEXES } from '@/music/padMask';
 import type { Sound } from '@/music/sample';
 import { removeSound } from '@/music/sceneEdits';
 import { collectAudioGarbage } from '@/services/audio-files/garbageCollection';
@@ -7,7 +8,7 @@ import { removeLibrarySound, renameLibrarySound } from '@/stores/libraryStore';
 import { showNotice } from '@/stores/noticeStore';
 import { stopPreview } from '@/stores/previewStore';
 import { clearSoundFromSavedScenes, listSoundUses } from '@/stores/sceneLibrary';
-import { editScene } from '@/stores/sceneStore';
+import { editScene, getScene } from '@/stores/sceneStore';
 import { getErrorMessage } from '@/utils/errors';
 
 async function renameSound(sound: Sound): Promise<void> {
@@ -23,10 +24,22 @@ async function renameSound(sound: Sound): Promise<void> {
 }
 
 async function describeUses(hash: string): Promise<string> {
-    const lines = (await listSoundUses(hash)).map(({ sceneName, padIndexes }) => {
-        const padNumbers = padIndexes.map((padIndex) => padIndex + 1).join(', ');
-        return `${sceneName}: ${padIndexes.length > 1 ? 'pads' : 'pad'} ${padNumbers}`;
-    });
+    const { id, name, pads } = getScene();
+    const storedUses = await listSoundUses(hash);
+    const savedPadIndexes = storedUses.find((use) => use.sceneId === id)?.padIndexes;
+    const openSceneUse = {
+        sceneName: name,
+        padIndexes: PAD_INDEXES.filter(
+            (index) => pads[index].sample?.hash === hash || savedPadIndexes?.includes(index),
+        ),
+    };
+    const uses = [openSceneUse, ...storedUses.filter((use) => use.sceneId !== id)];
+    const lines = uses
+        .filter((use) => use.padIndexes.length > 0)
+        .map(({ sceneName, padIndexes }) => {
+            const padNumbers = padIndexes.map((padIndex) => padIndex + 1).join(', ');
+            return `${sceneName}: ${padIndexes.length > 1 ? 'pads' : 'pad'} ${padNumbers}`;
+        });
     if (lines.length === 0) return 'No pad uses it. This cannot be undone.';
     return ['These pads use it and will be cleared:', ...lines].join('\n');
 }

@@ -1,5 +1,6 @@
 /** What a pad does on the JS thread. Touches that make sound are in usePadGesture. */
 import { triggerHaptic } from '@/components/ui/haptics';
+import { ACTIVATION_HOLD_MS } from '@/constants/input';
 import { DEFAULT_VELOCITY } from '@/music/pattern';
 import { sendCommands } from '@/services/audio/engine';
 import { isGestureInProgress } from '@/stores/gestureIds';
@@ -7,9 +8,6 @@ import { useIsEditingPads } from '@/stores/padEditModeStore';
 import { getScene } from '@/stores/sceneStore';
 import { selectPad } from '@/stores/selectionStore';
 import { router } from 'expo-router';
-
-/** How long an activation holds a Direct pad, since a screen reader has no press and release. */
-const ACTIVATION_HOLD_MS = 600;
 
 /** Waits a frame: in a browser, rendering the selection would delay the other fingers of a chord. */
 export function selectTouchedPad(padIndex: number): void {
