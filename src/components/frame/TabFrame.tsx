@@ -1,14 +1,19 @@
-import { useTabsWithTriggers } from 'expo-router/ui';
+import { useTheme } from '@/hooks/useTheme';
+import { TabList, Tabs, TabTrigger } from 'expo-router/ui';
 import { TabContent } from './TabContent';
 import { TABS } from './tabs';
 
-const TRIGGERS = TABS.map(({ name, href }) => ({ type: 'internal' as const, name, href }));
-
 export function TabFrame() {
-    const { NavigationContent } = useTabsWithTriggers({ triggers: TRIGGERS });
+    const { tw } = useTheme();
     return (
-        <NavigationContent>
+        <Tabs>
             <TabContent />
-        </NavigationContent>
+            {/* This list only declares the routes. TabBar draws their buttons. */}
+            <TabList style={tw`hidden`}>
+                {TABS.map(({ name, href }) => (
+                    <TabTrigger key={name} name={name} href={href} />
+                ))}
+            </TabList>
+        </Tabs>
     );
 }
