@@ -38,7 +38,7 @@ function TabButton({ tab }: { tab: Tab }) {
 export function TabBar({ style }: { style?: StyleProp<ViewStyle> }) {
     const { tw } = useTheme();
     return (
-        <View role="tablist" style={[tw`flex-row justify-center border-t border-raised`, style]}>
+        <View role="tablist" style={[tw`flex-row justify-center`, style]}>
             {TABS.map((tab) => (
                 <TabButton key={tab.name} tab={tab} />
             ))}

@@ -34,9 +34,12 @@ export function TabContent() {
                         </Animated.View>
                         <View
                             role="navigation"
-                            style={isLandscape && tw`flex-row-reverse items-end`}>
+                            style={
+                                isLandscape &&
+                                tw`flex-row-reverse items-center border-t border-raised`
+                            }>
                             <BannerSlot />
-                            <TabBar style={isLandscape && tw`flex-1`} />
+                            <TabBar style={isLandscape ? tw`flex-1` : tw`border-t border-raised`} />
                         </View>
                     </View>
                 </GestureDetector>
