@@ -12,7 +12,7 @@ import { getIsFullEdition } from './editionStore';
 import { runWithProgress } from './jobProgressStore';
 import { addLibrarySound, useLibraryStore } from './libraryStore';
 import { showNotice } from './noticeStore';
-import { runSceneAction } from './scenePrompts';
+import { runSceneAction } from './sceneFailures';
 import { getSceneSnapshot } from './sceneSnapshot';
 import { editScene, getScene } from './sceneStore';
 import { selectPad } from './selectionStore';

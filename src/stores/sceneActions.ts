@@ -7,6 +7,7 @@ import { BUILT_IN_SCENES } from '@content/factory';
 import { requestConfirmation } from './dialogStore';
 import { requireFullEdition } from './editionGate';
 import { runWithProgress } from './jobProgressStore';
+import { requestName } from './namePrompt';
 import { showNotice } from './noticeStore';
 import { syncDraft } from './sceneDraft';
 import {
@@ -16,7 +17,7 @@ import {
     markSceneRecent,
     storeScene,
 } from './sceneLibrary';
-import { requestSceneName, runSceneAction } from './scenePrompts';
+import { runSceneAction } from './sceneFailures';
 import { confirmLeavingScene } from './sceneSaving';
 import { amendSceneHistory, getScene, replaceScene } from './sceneStore';
 
@@ -43,9 +44,13 @@ export async function openNewScene(): Promise<boolean> {
 }
 
 /** Changes only the name: unsaved edits stay unsaved. Not for built-in scenes. */
-export function renameScene({ id, name: currentName }: SceneReference): Promise<boolean> {
+export function renameScene({ id, name: initialValue }: SceneReference): Promise<boolean> {
     return runSceneAction('Scene could not be renamed', async () => {
-        const name = await requestSceneName('Rename scene', currentName, 'Rename');
+        const name = await requestName({
+            title: 'Rename scene',
+            label: 'Scene name',
+            initialValue,
+        });
         if (name === null) return false;
         const storedScene = await findScene(id);
         if (storedScene) await storeScene({ ...storedScene, name });

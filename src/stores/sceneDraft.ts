@@ -3,7 +3,7 @@ import { deleteDraft, writeDraft } from '@/services/scenes/draft';
 import { getServices } from '@/services/services';
 import { getIsFullEdition, subscribeToEdition } from './editionStore';
 import { showNotice } from './noticeStore';
-import { describeFailure } from './scenePrompts';
+import { describeFailure } from './sceneFailures';
 import { getSceneSnapshot } from './sceneSnapshot';
 import { selectHasUnsavedEdits, useSceneStore } from './sceneStore';
 

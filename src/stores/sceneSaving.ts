@@ -4,10 +4,12 @@ import type { Scene } from '@/music/scene';
 import { createSceneIdentity } from '@/services/scenes/sceneIdentity';
 import { requestChoice } from './dialogStore';
 import { requireFullEdition } from './editionGate';
+import { runWithProgress } from './jobProgressStore';
+import { requestName } from './namePrompt';
 import { showNotice } from './noticeStore';
 import { syncDraft } from './sceneDraft';
 import { findStoredScene, markSceneRecent, storeScene } from './sceneLibrary';
-import { requestSceneName, runSceneAction } from './scenePrompts';
+import { runSceneAction } from './sceneFailures';
 import { getSceneSnapshot } from './sceneSnapshot';
 import {
     amendSceneHistory,
@@ -16,7 +18,6 @@ import {
     selectHasUnsavedEdits,
     useSceneStore,
 } from './sceneStore';
-import { runWithProgress } from './jobProgressStore';
 
 const SAVE_FAILURE = 'Scene could not be saved';
 
@@ -45,8 +46,12 @@ async function writeOpenScene(identity: Partial<Scene>): Promise<boolean> {
 async function writeOpenSceneAsCopy(): Promise<boolean> {
     const { id, name, source } = getScene();
     const hasOriginal = source === 'builtin' || (await findStoredScene(id)) !== undefined;
-    const suggestedName = hasOriginal ? normalizeName(`${name} remix`) : name;
-    const chosenName = await requestSceneName('Save scene as', suggestedName, 'Save');
+    const chosenName = await requestName({
+        title: 'Save scene as',
+        label: 'Scene name',
+        initialValue: hasOriginal ? normalizeName(`${name} remix`) : name,
+        confirmLabel: 'Save',
+    });
     return chosenName !== null && writeOpenScene(createSceneIdentity(chosenName));
 }
 

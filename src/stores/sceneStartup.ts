@@ -9,7 +9,7 @@ import { startEditionSync } from './editionStore';
 import { showNotice } from './noticeStore';
 import { startDraftSync } from './sceneDraft';
 import { findScene, listStoredSceneHashes, refreshSceneLibrary } from './sceneLibrary';
-import { describeFailure } from './scenePrompts';
+import { describeFailure } from './sceneFailures';
 import { replaceScene, useSceneStore } from './sceneStore';
 
 async function listUsedHashes(): Promise<string[]> {

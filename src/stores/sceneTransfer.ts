@@ -12,7 +12,7 @@ import { requireFullEdition } from './editionGate';
 import { runWithProgress } from './jobProgressStore';
 import { showNotice } from './noticeStore';
 import { loadScene, storeScene } from './sceneLibrary';
-import { runSceneAction } from './scenePrompts';
+import { runSceneAction } from './sceneFailures';
 import { getSceneSnapshot } from './sceneSnapshot';
 import { getScene } from './sceneStore';
 

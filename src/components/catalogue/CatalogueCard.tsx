@@ -14,12 +14,12 @@ import { formatByteCount } from '@/utils/format';
 import { View } from 'react-native';
 import { createCoverPads } from './coverArt';
 
-interface CatalogueCardProps {
+interface CardActionProps {
     scene: CatalogueScene;
     onOpen: (sceneId: string) => void;
 }
 
-function CardAction({ scene, onOpen }: CatalogueCardProps) {
+function CardAction({ scene, onOpen }: CardActionProps) {
     const { remoteKey, name } = scene;
     const sceneId = getDownloadedSceneId(remoteKey);
     const download = useDownload(remoteKey);
@@ -58,12 +58,16 @@ function CardAction({ scene, onOpen }: CatalogueCardProps) {
     );
 }
 
-export function CatalogueCard({ scene, onOpen }: CatalogueCardProps) {
+export function CatalogueCard({
+    scene,
+    listIndex,
+    onOpen,
+}: CardActionProps & { listIndex: number }) {
     const { tw } = useTheme();
     const download = useDownload(scene.remoteKey);
     return (
         <Card style={tw`grow flex-row items-center gap-3 p-3`}>
-            <SceneThumbnail pads={createCoverPads(scene.remoteKey)} size={64} />
+            <SceneThumbnail pads={createCoverPads(scene.remoteKey, listIndex)} size={64} />
             <View style={tw`flex-1 gap-0.5`}>
                 <AppText weight="semibold" numberOfLines={2}>
                     {scene.name}

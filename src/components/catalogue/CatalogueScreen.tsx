@@ -62,10 +62,11 @@ function CatalogueList() {
                     Free scenes to play and remix. Once downloaded, they work offline.
                 </AppText>
             }
-            renderItem={({ item }) => (
+            renderItem={({ item, index }) => (
                 <View style={[tw`p-1`, { width: `${100 / columnCount}%` }]}>
                     <CatalogueCard
                         scene={item}
+                        listIndex={index}
                         onOpen={(id) => showPadsAfter(() => openScene(id))}
                     />
                 </View>

@@ -16,8 +16,8 @@ export function OpenSceneCard() {
     const hasUnsavedEdits = useSceneStore(selectHasUnsavedEdits);
     const lockIcon = useIsFullEdition() ? undefined : 'lock-closed';
     return (
-        <Card style={tw`mx-5 mt-2 gap-4`}>
-            <View style={tw`flex-row items-center gap-4`}>
+        <Card style={tw`mx-5 mt-2 flex-row flex-wrap items-center gap-4`}>
+            <View style={tw`grow basis-64 flex-row items-center gap-4`}>
                 <SceneThumbnail pads={pads} size={68} />
                 <View style={tw`flex-1`}>
                     <AppText variant="caption" tone={hasUnsavedEdits ? 'accentText' : 'secondary'}>
@@ -31,7 +31,7 @@ export function OpenSceneCard() {
                     </AppText>
                 </View>
             </View>
-            <View style={tw`flex-row gap-2`}>
+            <View style={tw`grow basis-60 flex-row gap-2`}>
                 <Button label="Save" icon={lockIcon} style={tw`flex-1`} onPress={saveScene} />
                 <Button
                     label="Save As"

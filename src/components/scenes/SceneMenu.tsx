@@ -9,7 +9,7 @@ import { saveScene, saveSceneAs } from '@/stores/sceneSaving';
 import { getScene, selectHasUnsavedEdits, useScene, useSceneStore } from '@/stores/sceneStore';
 import { exportScene } from '@/stores/sceneTransfer';
 import { navigateBack } from '@/utils/navigation';
-import { type Href, router } from 'expo-router';
+import { type Href, router, usePathname } from 'expo-router';
 import { View } from 'react-native';
 import { RoundAction } from './RoundAction';
 import { SceneShortcuts } from './SceneShortcuts';
@@ -46,8 +46,10 @@ export function SceneMenu() {
     const hasUnsavedEdits = useSceneStore(selectHasUnsavedEdits);
     const isFull = useIsFullEdition();
     const closeAfter = useExitAfterAction(navigateBack);
+    const isUnderUpgradeSheet = usePathname() === '/upgrade';
     const divider = <View style={tw`mx-4 my-2.5 h-px bg-raised`} />;
 
+    if (isUnderUpgradeSheet) return null;
     return (
         <Sheet title={name}>
             {hasUnsavedEdits && <UnsavedNote isFull={isFull} />}

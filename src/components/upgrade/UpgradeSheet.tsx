@@ -21,9 +21,9 @@ const GATE_MESSAGES: Record<GatedAction, string> = {
 };
 
 const BENEFITS: { icon: IconName; title: string; detail: string }[] = [
-    { icon: 'save', title: 'Save your scenes', detail: 'And move them between devices' },
-    { icon: 'mic', title: 'Keep every recording', detail: 'Takes, loops and live sessions' },
-    { icon: 'share', title: 'Export and share', detail: 'Sets, songs and stems as WAV' },
+    { icon: 'save', title: 'Save your scenes', detail: 'Take them to any device' },
+    { icon: 'mic', title: 'Keep every recording', detail: 'Takes, loops and live sets' },
+    { icon: 'share', title: 'Export and share', detail: 'Mixes and stems as WAV' },
     { icon: 'eye-off', title: 'No ads', detail: 'More room for the pads' },
 ];
 
@@ -73,8 +73,8 @@ export function UpgradeSheet() {
             }>
             <View style={tw`gap-1 px-5 pb-5`}>
                 {!isShort && (
-                    <AppText variant="display" isCompact style={tw`pt-2 tracking-tighter`}>
-                        Keep what you make
+                    <AppText variant="display" isCompact style={[tw`pt-2`, { letterSpacing: -1 }]}>
+                        Keep your music
                     </AppText>
                 )}
                 <AppText weight="regular" tone="secondary">

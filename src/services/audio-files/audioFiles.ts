@@ -7,25 +7,16 @@ import { type HashedWavInfo, importWav } from '@engine/jobs/wavJobs';
 import { AUDIO_DIRECTORY, getAudioPath } from './audioPaths';
 import { retainAudioFile, suspendAudioCollection } from './garbageCollection';
 
-/** The message is for the user. */
-export class MissingAudioError extends Error {
-    override name = 'MissingAudioError';
-
-    constructor(readonly hash: string) {
-        super('A sound file is missing from this device.');
-    }
-}
-
 // Two moves to one path must not overlap, because the second would delete the first's file.
 const enqueueMove = createTaskQueue();
 
-/** The stored file, else the one that ships with the app. Rejects with MissingAudioError. */
+/** The stored file, else the one that ships with the app. A rejection's message is for the user. */
 export async function resolveAudioUri(hash: string): Promise<FileUri> {
     const { fileStore, resolveBundledAudioUri } = getServices();
     const path = getAudioPath(hash);
     if (await fileStore.hasFile(path)) return fileStore.resolveUri(path);
     const bundledUri = await resolveBundledAudioUri(hash);
-    if (bundledUri === null) throw new MissingAudioError(hash);
+    if (bundledUri === null) throw new Error('A sound file is missing from this device.');
     return bundledUri;
 }
 
