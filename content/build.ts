@@ -12,6 +12,7 @@ const EXTERNAL_INPUTS = [
     '../src/music/pattern.ts',
     '../src/music/sample.ts',
     '../src/music/scene.ts',
+    '../src/services/scenes/sceneDocument.ts',
     'supersonic-scsynth-samples/package.json',
 ];
 

@@ -25,7 +25,7 @@ const GAIN_VARIATION = 0.1;
 const DUCK_ATTACK_BEATS = 0.02;
 const DUCK_RELEASE_BEATS = 0.55;
 
-export interface Layer {
+interface Layer {
     /** An instrument, or the name of a library one-shot. */
     source: Instrument | string;
     /** Repeats to fill the loop. Chance and ratchets apply only to step patterns. */

@@ -4,7 +4,7 @@
  *
  *     x_.x ..o. X___ .... : C2 C2 G2 Eb3+G3
  *
- * `.` is a rest, `_` holds the previous note, and HIT_SYMBOLS lists the rest. The last pitch of a
+ * `.` is a rest, `_` holds the previous note, and HIT_SYMBOLS lists the hits. The last pitch of a
  * bar repeats. `#3` in place of a pitch selects slice 3.
  */
 import { DEFAULT_VELOCITY, type Step } from '@/music/pattern';
@@ -38,7 +38,7 @@ export interface Hit {
     sliceId: number | null;
 }
 
-export interface Phrase {
+interface Phrase {
     stepCount: number;
     hits: Hit[];
 }

@@ -20,7 +20,7 @@ export const ROLE_COLORS = {
     melody: 'pink',
 } satisfies Record<string, PadColor>;
 
-export type VariationName = (typeof VARIATION_NAMES)[number];
+type VariationName = (typeof VARIATION_NAMES)[number];
 
 export interface PadSpec extends Partial<
     Pick<Pad, 'playMode' | 'startMode' | 'pan' | 'chokeGroup' | 'sends'>
@@ -37,7 +37,7 @@ export interface PadSpec extends Partial<
     patterns?: { A: string } & Partial<Record<VariationName, string>>;
 }
 
-export interface SectionSpec {
+interface SectionSpec {
     variation: VariationName;
     /** The names of the Loop pads that are on. */
     loops?: string[];

@@ -1,3 +1,4 @@
+import { isSlotChained } from '@/music/effects';
 import { PAD_INDEXES } from '@/music/padMask';
 import { hasSteps } from '@/music/pattern';
 import { listSceneHashes, type Scene, sceneSchema } from '@/music/scene';
@@ -7,17 +8,14 @@ import { describe, expect, test } from '@jest/globals';
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { convertToDecibels, measurePeak, measureRms } from '../support/analysis';
-import { decodeSceneFile } from '../support/sceneFiles';
+import { decodeSceneFile, type SceneFileContents } from '../support/sceneFiles';
 import { createScenePlayer, PLAY, renderTimeline, STOP, tapPad } from '../support/scenePlayer';
 import { DEFAULT_SAMPLE_RATE } from '../support/signals';
 import { createTestSample } from '../support/testScenes';
-import { decodeFactoryWav } from './factoryAudio';
+import { decodeFactoryWav, isSeamless } from './factoryAudio';
 
 /** Registers the file's audio as test samples, which the scene player can load. */
-function readCatalogueScene(fileName: string): Scene {
-    const { document, wavFiles } = decodeSceneFile(
-        readFileSync(path.join(CATALOGUE_DIRECTORY, fileName)),
-    );
+function createPlayableScene({ document, wavFiles }: SceneFileContents): Scene {
     const { scene } = document;
     const hashes = listSceneHashes(scene);
     const testHashes = wavFiles.map((wav) => createTestSample(decodeFactoryWav(wav)).hash);
@@ -33,7 +31,10 @@ function countBarFrames({ bpm }: Scene, bars: number): number {
 }
 
 const CATALOGUE_FILE_NAMES = readdirSync(CATALOGUE_DIRECTORY);
-const CATALOGUE_SCENES = CATALOGUE_FILE_NAMES.map(readCatalogueScene);
+const CATALOGUE_FILES = CATALOGUE_FILE_NAMES.map((fileName) =>
+    decodeSceneFile(readFileSync(path.join(CATALOGUE_DIRECTORY, fileName))),
+);
+const CATALOGUE_SCENES = CATALOGUE_FILES.map(createPlayableScene);
 const [PERFORMANCE_SCENE, DRUM_MACHINE_SCENE] = BUILT_IN_SCENES;
 
 test('there are two built-in scenes and six catalogue scenes', () => {
@@ -44,15 +45,26 @@ test('each catalogue file is named by its scene id', () => {
     expect(CATALOGUE_FILE_NAMES).toEqual(CATALOGUE_SCENES.map(({ id }) => `${id}.beatslate`));
 });
 
+test.each(CATALOGUE_FILES)('$document.scene.name has seamless loops', ({ document, wavFiles }) => {
+    const hashes = listSceneHashes(document.scene);
+    const loops = document.scene.pads.flatMap(({ sample }) =>
+        sample?.kind === 'loop' ? [sample] : [],
+    );
+
+    const loopsWithSeams = loops.filter(
+        ({ hash }) => !decodeFactoryWav(wavFiles[hashes.indexOf(hash)]).every(isSeamless),
+    );
+
+    expect(loopsWithSeams).toEqual([]);
+});
+
 describe.each([...BUILT_IN_SCENES, ...CATALOGUE_SCENES])('$name', (scene) => {
     test('matches the scene schema', () => {
         expect(sceneSchema.parse(scene)).toEqual(scene);
     });
 
     test('has at most one chained slot', () => {
-        expect(
-            scene.effectSlots.filter(([, chained]) => chained.type !== 'none').length,
-        ).toBeLessThanOrEqual(1);
+        expect(scene.effectSlots.filter(isSlotChained).length).toBeLessThanOrEqual(1);
     });
 
     test('plays above -24 dBFS RMS on Play', async () => {

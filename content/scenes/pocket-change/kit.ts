@@ -8,7 +8,7 @@ export const KIT_PADS: PadSpec[] = [
         name: 'Kick',
         role: 'drums',
         sound: 'Knock Kick',
-        levelDb: 0.5,
+        levelDb: 0,
         sends: [0, 0, 0.7, 0.3],
         patterns: {
             A: 'X... ...o ..X. .... | X..o .... o.X. ...-',
@@ -21,7 +21,7 @@ export const KIT_PADS: PadSpec[] = [
         name: 'Snare',
         role: 'snare',
         sound: 'Smack Snare',
-        levelDb: -0.5,
+        levelDb: -1,
         sends: [0.2, 0, 0.7, 0.3],
         patterns: {
             A: '.... X... .... X... | .... X..- .... X...',
