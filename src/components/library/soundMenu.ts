@@ -1,10 +1,10 @@
-import { MAX_NAME_LENGTH, normalizeName } from '@/music/name';
 import { PAD_INDEXES } from '@/music/padMask';
 import type { Sound } from '@/music/sample';
 import { removeSound } from '@/music/sceneEdits';
 import { collectAudioGarbage } from '@/services/audio-files/garbageCollection';
-import { requestChoice, requestConfirmation, requestText } from '@/stores/dialogStore';
+import { requestChoice, requestConfirmation } from '@/stores/dialogStore';
 import { removeLibrarySound, renameLibrarySound } from '@/stores/libraryStore';
+import { requestName } from '@/stores/namePrompt';
 import { showNotice } from '@/stores/noticeStore';
 import { stopPreview } from '@/stores/previewStore';
 import { clearSoundFromSavedScenes, listSoundUses } from '@/stores/sceneLibrary';
@@ -12,15 +12,12 @@ import { editScene, getScene } from '@/stores/sceneStore';
 import { getErrorMessage } from '@/utils/errors';
 
 async function renameSound(sound: Sound): Promise<void> {
-    const text = await requestText({
+    const name = await requestName({
         title: 'Rename sample',
         label: 'Sample name',
         initialValue: sound.name,
-        confirmLabel: 'Rename',
-        maxLength: MAX_NAME_LENGTH,
-        validate: (name) => (normalizeName(name) ? null : 'Enter a name.'),
     });
-    if (text !== null) await renameLibrarySound(sound.hash, normalizeName(text));
+    if (name !== null) await renameLibrarySound(sound.hash, name);
 }
 
 async function describeUses(hash: string): Promise<string> {
