@@ -15,6 +15,8 @@ const DARK_COLORS = {
     onAccent: '#FFFFFF',
     /** The chosen segment of a `raised` track. */
     selection: '#52525B',
+    /** Steps that are off alternate between this and `surface`, beat by beat. */
+    step: '#34343A',
     scrim: 'rgba(0, 0, 0, 0.6)',
 };
 
@@ -33,6 +35,7 @@ export const THEME_COLORS: Record<ColorScheme, ThemeColors> = {
         accentText: '#B80F36',
         onAccent: '#FFFFFF',
         selection: '#FFFFFF',
+        step: '#DADADE',
         scrim: 'rgba(0, 0, 0, 0.4)',
     },
 };
@@ -94,7 +97,7 @@ export const PAD_PALETTES = { dark: createPadPalettes('dark'), light: createPadP
 export const PIANO_COLORS = {
     dark: {
         white: { fill: '#E4E4E7', locked: '#52525B', text: '#3F3F46' },
-        black: { fill: '#3F3F46', locked: '#121214', text: '#FFFFFF' },
+        black: { fill: '#2E2E33', locked: '#121214', text: '#FFFFFF' },
     },
     light: {
         white: { fill: '#E4E4E7', locked: '#F7F7F8', text: '#3F3F46' },

@@ -87,7 +87,7 @@ const NUDGE: StepParameter = {
         percent < 0 ? `−${-percent}%` : `${percent > 0 ? '+' : ''}${percent}%`,
 };
 
-function createNoteParameter({ keyboardMode }: Pad): StepParameter {
+export function createNoteParameter({ keyboardMode }: Pad): StepParameter {
     return {
         id: 'note',
         label: 'Note',

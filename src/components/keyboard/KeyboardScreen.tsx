@@ -9,7 +9,7 @@ import { Screen } from '@/components/ui/Screen';
 import { Stepper } from '@/components/ui/Stepper';
 import { useLayout } from '@/hooks/useLayout';
 import { useTheme } from '@/hooks/useTheme';
-import { formatNote, formatScale, SEMITONES_PER_OCTAVE } from '@/music/notes';
+import { formatNote, formatScale, PITCH_CLASS_NAMES, SEMITONES_PER_OCTAVE } from '@/music/notes';
 import { useScene } from '@/stores/sceneStore';
 import { useSelectedPadIndex } from '@/stores/selectionStore';
 import { useSequencerStore } from '@/stores/sequencerStore';
@@ -40,7 +40,8 @@ function KeyboardToolbar() {
             />
             <View style={tw`shrink grow flex-row`}>
                 <Chip
-                    label={scale ? formatScale(scale) : 'Scale'}
+                    icon={scale ? 'lock-closed' : undefined}
+                    label={scale ? PITCH_CLASS_NAMES[scale.root] : 'Scale'}
                     aria-label={`Scale, ${scale ? formatScale(scale) : 'not locked'}`}
                     isSelected={scale !== null}
                     style={tw`shrink`}
@@ -79,7 +80,7 @@ export function KeyboardScreen() {
                         padIndex={padIndex}
                         lowestNote={lowestNote}
                         isStacked={!isLandscape}
-                        style={tw`mx-1 flex-1`}
+                        style={tw`mx-1 flex-3`}
                     />
                 </View>
             ) : (

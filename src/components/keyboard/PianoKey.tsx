@@ -58,6 +58,14 @@ export function PianoKey({ layout, palette, hasLabel, notesByHolder, onActivate 
                         {formatNote(note)}
                     </AppText>
                 )}
+                {!isLocked && (
+                    <View
+                        style={[
+                            tw`mt-0.5 h-1 w-1/2 rounded-full`,
+                            { backgroundColor: palette.lit },
+                        ]}
+                    />
+                )}
                 <Animated.View
                     style={[tw`absolute inset-0`, { backgroundColor: palette.lit }, heldStyle]}
                 />

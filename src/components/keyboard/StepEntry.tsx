@@ -1,3 +1,4 @@
+import { LaneRow } from '@/components/sequencer/LaneRow';
 import { PageSelector } from '@/components/sequencer/PageSelector';
 import { listRowSpans } from '@/components/sequencer/rowSpans';
 import { StepRow } from '@/components/sequencer/StepRow';
@@ -5,7 +6,9 @@ import { AppText } from '@/components/ui/AppText';
 import { useLayout } from '@/hooks/useLayout';
 import { useTheme } from '@/hooks/useTheme';
 import { formatNote } from '@/music/notes';
+import { createNoteParameter } from '@/music/stepParameters';
 import { subscribeToEngineEvent } from '@/services/audio/engine';
+import { useScene } from '@/stores/sceneStore';
 import { ROOT_NOTE } from '@engine/protocol/limits';
 import { useEffect, useState } from 'react';
 import { View } from 'react-native';
@@ -24,11 +27,13 @@ function useLastKeyNote(): number {
 
 /** The pad's steps above the piano. A tapped step receives the last key played. */
 export function StepEntry({ padIndex }: { padIndex: number }) {
-    const { tw } = useTheme();
+    const { tw, padColors } = useTheme();
     const { isLandscape, isTablet } = useLayout();
+    const pad = useScene((scene) => scene.pads[padIndex]);
+    const spans = listRowSpans(padIndex, isLandscape || isTablet);
     const note = useLastKeyNote();
     return (
-        <View style={tw`px-1`}>
+        <View style={[tw`px-1`, isTablet && tw`flex-2`]}>
             <View style={tw`mb-1 flex-row items-center gap-2 px-0.5`}>
                 <PageSelector padIndex={padIndex} />
                 <AppText
@@ -43,7 +48,7 @@ export function StepEntry({ padIndex }: { padIndex: number }) {
                     </AppText>
                 </AppText>
             </View>
-            {listRowSpans(padIndex, isLandscape || isTablet).map((span) => (
+            {spans.map((span) => (
                 <StepRow
                     key={span.firstColumn}
                     {...span}
@@ -51,6 +56,14 @@ export function StepEntry({ padIndex }: { padIndex: number }) {
                     style={isTablet ? tw`h-16` : tw`h-11`}
                 />
             ))}
+            {isTablet && (
+                <LaneRow
+                    {...spans[0]}
+                    parameter={createNoteParameter(pad)}
+                    palette={padColors[pad.color]}
+                    style={tw`flex-1`}
+                />
+            )}
         </View>
     );
 }

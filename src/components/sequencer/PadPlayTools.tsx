@@ -8,7 +8,7 @@ import {
 } from '@/stores/stepRecordingStore';
 import { router } from 'expo-router';
 import { View } from 'react-native';
-import { MetronomeIcon, RecordStepsIcon } from './toolIcons';
+import { CaptureIcon, MetronomeIcon, RecordStepsIcon } from './toolIcons';
 
 /** Record steps, Capture and the play options, for any screen with pads or keys. */
 export function PadPlayTools() {
@@ -24,7 +24,7 @@ export function PadPlayTools() {
                 isSelected={isRecording}
                 onPress={toggleStepRecording}
             />
-            <IconButton icon="scan" label="Capture" onPress={captureLastPhrase} />
+            <IconButton icon={CaptureIcon} label="Capture" onPress={captureLastPhrase} />
             <IconButton
                 icon={hasNoteRepeat ? 'repeat' : MetronomeIcon}
                 label="Play options"

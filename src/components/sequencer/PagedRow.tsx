@@ -30,7 +30,8 @@ export interface RowPoint {
 interface PagedRowProps extends RowSpan {
     renderCell: (stepIndex: number) => ReactNode;
     beginStroke: (point: RowPoint, gestureId: GestureId) => Stroke<RowPoint>;
-    hasPlayhead?: boolean;
+    /** The row draws no playhead without it. */
+    playheadStyle?: StyleProp<ViewStyle>;
     style?: StyleProp<ViewStyle>;
 }
 
@@ -60,7 +61,7 @@ export function PagedRow({
     columnCount,
     renderCell,
     beginStroke,
-    hasPlayhead = false,
+    playheadStyle,
     style,
 }: PagedRowProps) {
     const { tw } = useTheme();
@@ -78,7 +79,7 @@ export function PagedRow({
         const stroke = beginStroke(locateTouch(firstTouch), gestureId);
         return { move: (touch) => stroke.move(locateTouch(touch)), end: stroke.end };
     });
-    const playheadStyle = useAnimatedStyle(() => {
+    const playheadPositionStyle = useAnimatedStyle(() => {
         const column = playheadIndex.get() - visiblePageIndex.get() * STEPS_PER_PAGE - firstColumn;
         const isInRow = column >= 0 && column < columnCount;
         return {
@@ -97,13 +98,14 @@ export function PagedRow({
                         )}
                     </Page>
                 ))}
-                {hasPlayhead && (
+                {playheadStyle && (
                     <Animated.View
                         style={[
-                            tw`absolute inset-y-0 left-0 rounded-[10px] border-2 border-primary`,
+                            tw`absolute inset-y-0 left-0 rounded-[10px]`,
                             { width: columnWidth },
                             pointerStyles.none,
                             playheadStyle,
+                            playheadPositionStyle,
                         ]}
                     />
                 )}

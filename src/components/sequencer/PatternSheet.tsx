@@ -1,6 +1,6 @@
 import { AppText } from '@/components/ui/AppText';
 import { Fader } from '@/components/ui/Fader';
-import { Icon, type IconName } from '@/components/ui/Icon';
+import { Icon, type IconSource } from '@/components/ui/Icon';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Sheet } from '@/components/ui/Sheet';
@@ -34,7 +34,9 @@ import { editPattern, useSequencerStore } from '@/stores/sequencerStore';
 import { navigateBack } from '@/utils/navigation';
 import { MAX_STEP_COUNT } from '@engine/protocol/limits';
 import { View } from 'react-native';
+import { createFillIcon } from './toolIcons';
 
+const FILLS = [2, 4].map((interval) => ({ interval, icon: createFillIcon(interval) }));
 const STEP_LENGTH_OPTIONS = STEP_LENGTHS.map((value) => ({ value, label: value }));
 
 function formatStepCount(stepCount: number): string {
@@ -45,7 +47,7 @@ function ActionTile({
     icon,
     label,
     ...touchableProps
-}: TouchableProps & { icon: IconName; label: string }) {
+}: TouchableProps & { icon: IconSource; label: string }) {
     const { tw } = useTheme();
     return (
         <Touchable
@@ -73,7 +75,6 @@ function PatternActions({ padIndex, pattern }: { padIndex: number; pattern: Patt
     };
     const shiftSteps = (direction: -1 | 1) =>
         editPattern(padIndex, (current) => shiftPattern(current, direction));
-    const fillSteps = (interval: number) => applyEdit((current) => fillPattern(current, interval));
     const copyPattern = () => {
         useSequencerStore.setState({ copiedPattern: pattern });
         showNotice('Pattern copied');
@@ -112,8 +113,14 @@ function PatternActions({ padIndex, pattern }: { padIndex: number; pattern: Patt
                 disabled={isEmpty}
                 onPress={() => shiftSteps(1)}
             />
-            <ActionTile icon="apps" label="Fill every 2" onPress={() => fillSteps(2)} />
-            <ActionTile icon="grid" label="Fill every 4" onPress={() => fillSteps(4)} />
+            {FILLS.map(({ interval, icon }) => (
+                <ActionTile
+                    key={interval}
+                    icon={icon}
+                    label={`Fill every ${interval}`}
+                    onPress={() => applyEdit((current) => fillPattern(current, interval))}
+                />
+            ))}
         </View>
     );
 }

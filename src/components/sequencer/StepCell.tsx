@@ -40,7 +40,7 @@ export const StepCell = memo(function StepCell({
 }: StepCellProps) {
     const { tw, colors, padColors } = useTheme();
     const { lit, onLit } = padColors[color];
-    const offColor = isShaded ? colors.surface : colors.raised;
+    const offColor = isShaded ? colors.surface : colors.step;
     // Following the playhead would hide the page that has the focus.
     const pinPage = () => showPage(padIndex, Math.floor(stepIndex / STEPS_PER_PAGE));
     const activationProps = createActivationProps(() => {

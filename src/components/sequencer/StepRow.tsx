@@ -46,7 +46,7 @@ export function StepRow({ isOverview = false, paintNote, ...rowProps }: StepRowP
     return (
         <PagedRow
             {...rowProps}
-            hasPlayhead
+            playheadStyle={isOverview ? tw`bg-primary/25` : tw`border-2 border-primary`}
             renderCell={renderCell}
             beginStroke={(point, gestureId) => {
                 selectPad(padIndex);

@@ -53,6 +53,7 @@ export function TrackEditor({ padIndex, isWide }: TrackEditorProps) {
                 </Fragment>
             ))}
             <TextTabs
+                isCompact
                 label="Lane"
                 options={parameters.map(({ id, label }) => ({ value: id, label }))}
                 value={parameter.id}

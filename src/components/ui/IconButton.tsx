@@ -1,12 +1,17 @@
 import { useTheme } from '@/hooks/useTheme';
-import type { ComponentType } from 'react';
-import { Icon, type IconName } from './Icon';
+import { Icon, type IconSource } from './Icon';
 import { createToggleProps } from './toggleProps';
 import { Touchable, type TouchableProps } from './Touchable';
 
+const VARIANTS = {
+    plain: { classes: '', content: 'primary' },
+    filled: { classes: 'bg-raised', content: 'primary' },
+    accent: { classes: 'bg-accent', content: 'onAccent' },
+    selected: { classes: 'bg-primary', content: 'ground' },
+} as const;
+
 interface IconButtonProps extends TouchableProps {
-    /** An Ionicons name, or a component that draws a glyph. */
-    icon: IconName | ComponentType<{ size: number; color: string }>;
+    icon: IconSource;
     /** The accessible name. */
     label: string;
     variant?: 'plain' | 'filled' | 'accent';
@@ -17,7 +22,7 @@ interface IconButtonProps extends TouchableProps {
 }
 
 export function IconButton({
-    icon: Glyph,
+    icon,
     label,
     variant = 'plain',
     isSelected,
@@ -27,28 +32,19 @@ export function IconButton({
     ...touchableProps
 }: IconButtonProps) {
     const { tw, colors } = useTheme();
-    const [backgroundColor, contentColor] = {
-        plain: [undefined, colors.primary],
-        filled: [colors.raised, colors.primary],
-        accent: [colors.accent, colors.onAccent],
-        selected: [colors.primary, colors.ground],
-    }[isSelected && variant !== 'accent' ? 'selected' : variant] as [string | undefined, string];
-    const glyphProps = { size: iconSize, color: color ?? contentColor };
+    const { classes, content } =
+        VARIANTS[isSelected && variant !== 'accent' ? 'selected' : variant];
     return (
         <Touchable
             aria-label={label}
             {...createToggleProps(isSelected)}
             style={[
                 tw`h-11 w-11 items-center justify-center rounded-full`,
-                { backgroundColor },
+                tw.style(classes),
                 style,
             ]}
             {...touchableProps}>
-            {typeof Glyph === 'string' ? (
-                <Icon name={Glyph} {...glyphProps} />
-            ) : (
-                <Glyph {...glyphProps} />
-            )}
+            <Icon name={icon} size={iconSize} color={color ?? colors[content]} />
         </Touchable>
     );
 }
