@@ -2,7 +2,7 @@ import type { EnvelopeKind } from '@engine/protocol/enums';
 import { ENVELOPE_STEP_COUNT } from '@engine/protocol/limits';
 import type { EnvelopePoint } from './sample';
 
-export const NEUTRAL_ENVELOPE_VALUES: Record<EnvelopeKind, number> = { volume: 1, pan: 0 };
+const NEUTRAL_ENVELOPE_VALUES: Record<EnvelopeKind, number> = { volume: 1, pan: 0 };
 
 /** A lane's value at each of its 16 positions: linear between points, and around the loop's end. */
 export function getEnvelopeValues(kind: EnvelopeKind, points: readonly EnvelopePoint[]): number[] {

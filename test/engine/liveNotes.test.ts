@@ -1,4 +1,5 @@
 import type { Command } from '@engine/protocol/commands';
+import type { PlayMode, StartMode } from '@engine/protocol/enums';
 import { describe, expect, test } from '@jest/globals';
 import fc from 'fast-check';
 import { measureFrequency, measurePeak } from '../support/analysis';
@@ -53,11 +54,11 @@ describe('One Shot and Direct pads', () => {
         expect(player.readStatus('isPlaying')).toBe(0);
     });
 
-    test.each([
+    test.each<[StartMode, number]>([
         ['instant', 1.5 * BEAT],
         ['nextBeat', 2 * BEAT],
         ['nextBar', BAR],
-    ] as const)('a One Shot set to %s sounds on frame %i', async (startMode, expected) => {
+    ])('a One Shot set to %s sounds on frame %i', async (startMode, expected) => {
         const scene = createTestScene([{ sample: CLICK, startMode }]);
         const { left } = await renderTimeline(scene, 3 * BAR, [
             [0, PLAY],
@@ -66,11 +67,11 @@ describe('One Shot and Direct pads', () => {
         expect(findClickFrames(left)).toEqual([expected]);
     });
 
-    test.each([
+    test.each<[PlayMode, Command]>([
         ['oneShot', pressPad(0)],
         ['oneShot', STOP],
         ['direct', releasePad(0)],
-    ] as const)('a queued %s pad is cancelled by %j', async (playMode, command) => {
+    ])('a queued %s pad is cancelled by %j', async (playMode, command) => {
         const scene = createTestScene([{ sample: CONSTANT, playMode, startMode: 'nextBar' }]);
         const { left } = await renderTimeline(scene, 2 * BAR, [
             [0, PLAY],

@@ -1,4 +1,5 @@
 import { updatePad } from '@/music/sceneEdits';
+import type { StartMode } from '@engine/protocol/enums';
 import { describe, expect, test } from '@jest/globals';
 import { measurePeak } from '../support/analysis';
 import {
@@ -40,20 +41,17 @@ describe('starting', () => {
         expect(findClickFrames(left)).toEqual([1000, 1000 + BAR]);
     });
 
-    test.each([
+    test.each<[StartMode, number]>([
         ['nextBeat', 2 * BEAT],
         ['nextBar', BAR],
-    ] as const)(
-        '%s, tapped 1.5 beats into a bar, starts on frame %i',
-        async (startMode, expected) => {
-            const scene = createTestScene([{ ...CLICK_PAD, startMode }]);
-            const { left } = await renderTimeline(scene, BAR + BEAT, [
-                [0, PLAY],
-                [1.5 * BEAT, ...tapPad(0)],
-            ]);
-            expect(findClickFrames(left)).toEqual([expected]);
-        },
-    );
+    ])('%s, tapped 1.5 beats into a bar, starts on frame %i', async (startMode, expected) => {
+        const scene = createTestScene([{ ...CLICK_PAD, startMode }]);
+        const { left } = await renderTimeline(scene, BAR + BEAT, [
+            [0, PLAY],
+            [1.5 * BEAT, ...tapPad(0)],
+        ]);
+        expect(findClickFrames(left)).toEqual([expected]);
+    });
 
     test('Next Bar starts on the nearest frame when a bar is not a whole number of frames', async () => {
         const scene = createTestScene([createLoopPad(CLICK)], { bpm: 127 });

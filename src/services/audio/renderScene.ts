@@ -6,6 +6,7 @@ import { getBarsSeconds } from '@/music/loops';
 import { PAD_INDEXES } from '@/music/padMask';
 import { listSceneHashes, type Scene } from '@/music/scene';
 import { createActivePadsCommand, createSceneCommands } from '@/music/sceneCommands';
+import { countSongBars } from '@/music/song';
 import type { FileUri, JobOptions } from '@engine/EngineHost';
 import { type JobHost, runJob } from '@engine/jobs/runJob';
 import { type Command, encodeCommands } from '@engine/protocol/commands';
@@ -138,11 +139,10 @@ function planRender(scene: Scene, range: RenderRange): RenderPlan {
             frameCount: countFrames(range.bars, scene.bpm),
         };
     }
-    const songBars = scene.song.reduce((sum, entry) => sum + entry.bars, 0);
     return {
         scene,
         startCommands: [{ type: 'playSong', entryIndex: 0 }],
-        frameCount: countFrames(songBars, scene.bpm),
+        frameCount: countFrames(countSongBars(scene.song), scene.bpm),
         maxTailFrames: MAX_SONG_TAIL_SECONDS * SAMPLE_RATE,
     };
 }
