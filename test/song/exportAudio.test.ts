@@ -122,6 +122,16 @@ describe('export', () => {
         expect(measureLargestDifference(sumSignals(stems), mix.right)).toBeLessThan(1e-6);
     });
 
+    test('a pad keeps its own stem when a filter replaces all of it', async () => {
+        const scene = { ...SCENE, effectSlots: createSlots([INITIAL_EFFECTS.filter]) };
+        const filtered = readZip(await readExport(() => exportStems(scene, ONE_BAR_LOOP, {})));
+        const unfiltered = readZip(await readExport(() => exportStems(SCENE, ONE_BAR_LOOP, {})));
+        const [actual, expected] = [filtered, unfiltered].map(
+            (files) => decodeStereoWav([...files.values()][1]).left,
+        );
+        expect(measureLargestDifference(actual, expected)).toBe(0);
+    });
+
     test('a loop has its exact length and states its tempo', async () => {
         const file = await readExport(() => exportMix({ ...SCENE, bpm: 127 }, ONE_BAR_LOOP, {}));
         const { left, bpm } = decodeStereoWav(file);

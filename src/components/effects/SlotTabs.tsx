@@ -38,7 +38,7 @@ function SlotTab({
             spokenLabel={`${formatSlotName(slotIndex)}, ${description}`}
             isSelected={slotIndex === selectedSlotIndex}
             onPress={() => onSelect(slotIndex)}>
-            <View style={tw`flex-row items-center gap-1`}>
+            <View style={tw`flex-row items-center gap-[3px]`}>
                 <AppText variant="caption" tone="secondary" isTabular isCompact>
                     {slotIndex + 1}
                 </AppText>
@@ -47,7 +47,7 @@ function SlotTab({
                         <SendBar key={padIndex} padIndex={padIndex} slotIndex={slotIndex} />
                     ))}
                 </View>
-                {isChained && <Icon name="link" size={12} color={colors.secondary} />}
+                {isChained && <Icon name="link" size={10} color={colors.secondary} />}
             </View>
         </TileTab>
     );

@@ -1,8 +1,23 @@
 import { TileTab } from '@/components/ui/TileTab';
+import { getStatusSharedValue } from '@/hooks/useEngineStatus';
+import { usePadIdentity } from '@/hooks/usePadIdentity';
 import { useTheme } from '@/hooks/useTheme';
 import { View } from 'react-native';
+import { LevelMeter } from './LevelMeter';
 import { BANK_COLUMN_WIDTH, PANEL_GAP } from './mixerLayout';
-import { PadMeter } from './PadMeter';
+
+function PadMeter({ padIndex }: { padIndex: number }) {
+    const { tw } = useTheme();
+    const { palette } = usePadIdentity(padIndex);
+    const level = getStatusSharedValue('padLevel', padIndex);
+    return (
+        <LevelMeter
+            level={level}
+            color={palette.lit}
+            style={[tw`h-3.5`, { backgroundColor: palette.tint }]}
+        />
+    );
+}
 
 interface BankTabsProps {
     /** The pad indexes of each bank. */
@@ -31,7 +46,7 @@ export function BankTabs({ banks, selectedBank, isVertical, onSelect }: BankTabs
                         onPress={() => onSelect(bank)}>
                         <View style={[tw`mt-0.5 flex-row`, isVertical ? tw`gap-px` : tw`gap-1`]}>
                             {bank.map((padIndex) => (
-                                <PadMeter key={padIndex} padIndex={padIndex} style={tw`h-3.5`} />
+                                <PadMeter key={padIndex} padIndex={padIndex} />
                             ))}
                         </View>
                     </TileTab>

@@ -3,6 +3,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Knob } from '@/components/ui/Knob';
 import { createToggleProps } from '@/components/ui/toggleProps';
 import { Touchable } from '@/components/ui/Touchable';
+import { getStatusSharedValue } from '@/hooks/useEngineStatus';
 import { usePadIdentity } from '@/hooks/usePadIdentity';
 import { useTheme } from '@/hooks/useTheme';
 import { DEFAULT_PAD_VOLUME, type Pad } from '@/music/pad';
@@ -10,8 +11,8 @@ import { updatePad } from '@/music/sceneEdits';
 import { editScene, type GestureId, useScene } from '@/stores/sceneStore';
 import { formatPan } from '@/utils/formatLevels';
 import { View } from 'react-native';
+import { LevelMeter } from './LevelMeter';
 import type { StripKnob } from './mixerLayout';
-import { PadMeter } from './PadMeter';
 import { VolumeFader } from './VolumeFader';
 
 const KNOB_SIZE = 36;
@@ -49,12 +50,20 @@ function SendKnob(props: SendProps) {
 }
 
 function PadFader({ padIndex }: { padIndex: number }) {
-    const { tw } = useTheme();
-    const { spokenName } = usePadIdentity(padIndex);
+    const { tw, colors } = useTheme();
+    const { spokenName, palette, isEmpty } = usePadIdentity(padIndex);
     const volume = usePadField(padIndex, 'volume');
     return (
-        <VolumeFader label={`${spokenName} volume`} defaultValue={DEFAULT_PAD_VOLUME} {...volume}>
-            <PadMeter padIndex={padIndex} style={tw`absolute inset-y-2.5 left-1/2 ml-2`} />
+        <VolumeFader
+            label={`${spokenName} volume`}
+            defaultValue={DEFAULT_PAD_VOLUME}
+            color={isEmpty ? colors.secondary : palette.lit}
+            {...volume}>
+            <LevelMeter
+                level={getStatusSharedValue('padLevel', padIndex)}
+                color={colors.primary}
+                style={tw`absolute inset-y-2.5 left-1/2 ml-2`}
+            />
         </VolumeFader>
     );
 }
@@ -110,13 +119,13 @@ export function ChannelStrip({ padIndex, knobs, isShort }: ChannelStripProps) {
         </View>
     );
     return (
-        <View style={tw`flex-1 gap-1 pb-1 pt-2`}>
+        <View style={tw`flex-1 gap-1.5 bg-surface pb-1 pt-2`}>
             <AppText
                 variant="caption"
                 color={isEmpty ? colors.secondary : palette.text}
                 numberOfLines={1}
                 isCompact
-                style={tw`px-px text-center`}>
+                style={tw`text-center tracking-[-0.2px]`}>
                 {name}
             </AppText>
             {isShort ? (

@@ -46,12 +46,12 @@ export function MasterStrip() {
                 }>
                 <LevelMeter
                     level={getStatusSharedValue('masterLevel', 0)}
-                    color={colors.accent}
+                    color={colors.primary}
                     style={tw`absolute inset-y-2.5 right-1/2 mr-2`}
                 />
                 <LevelMeter
                     level={getStatusSharedValue('masterLevel', 1)}
-                    color={colors.accent}
+                    color={colors.primary}
                     style={tw`absolute inset-y-2.5 left-1/2 ml-2`}
                 />
             </VolumeFader>

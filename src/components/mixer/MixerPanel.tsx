@@ -1,4 +1,3 @@
-import { Card } from '@/components/ui/Card';
 import { useMeasuredSize } from '@/hooks/useMeasuredSize';
 import { useTheme } from '@/hooks/useTheme';
 import { PAD_INDEXES } from '@/music/padMask';
@@ -34,7 +33,9 @@ function MixerControls({ width, height }: { width: number; height: number }) {
                     />
                 )}
                 {splitIntoGroups(selectedBank, columnCount).map((padIndexes, rowIndex) => (
-                    <Card key={rowIndex} style={tw`flex-1 flex-row p-0`}>
+                    <View
+                        key={rowIndex}
+                        style={tw`flex-1 flex-row gap-px overflow-hidden rounded-2xl`}>
                         {padIndexes.map((padIndex) => (
                             <ChannelStrip
                                 key={padIndex}
@@ -43,7 +44,7 @@ function MixerControls({ width, height }: { width: number; height: number }) {
                                 isShort={isShort}
                             />
                         ))}
-                    </Card>
+                    </View>
                 ))}
             </View>
             <View style={[{ width: MASTER_WIDTH }, gapStyle]}>

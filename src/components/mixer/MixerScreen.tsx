@@ -3,5 +3,5 @@ import { MixerPanel } from './MixerPanel';
 
 export function MixerScreen() {
     const { tw } = useTheme();
-    return <MixerPanel style={tw`mx-2 mb-2 flex-1`} />;
+    return <MixerPanel style={tw`mx-2 mb-1 mt-1.5 flex-1`} />;
 }

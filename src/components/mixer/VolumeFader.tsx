@@ -3,7 +3,10 @@ import type { ValueControlProps } from '@/components/ui/useValueControl';
 import { useTheme } from '@/hooks/useTheme';
 import type { ReactNode } from 'react';
 
-type VolumeFaderProps = Pick<ValueControlProps, 'label' | 'value' | 'defaultValue' | 'onChange'> & {
+type VolumeFaderProps = Pick<
+    ValueControlProps,
+    'label' | 'value' | 'defaultValue' | 'color' | 'onChange'
+> & {
     /** The meters. */
     children: ReactNode;
 };
@@ -12,11 +15,11 @@ type VolumeFaderProps = Pick<ValueControlProps, 'label' | 'value' | 'defaultValu
 function formatVolume(volume: number): string {
     if (volume === 0) return 'Off';
     const attenuationDb = Math.round(-20 * Math.log10(volume));
-    return attenuationDb === 0 ? '0 dB' : `−${attenuationDb} dB`;
+    return attenuationDb === 0 ? '0dB' : `−${attenuationDb}dB`;
 }
 
 export function VolumeFader(props: VolumeFaderProps) {
-    const { tw, colors } = useTheme();
+    const { tw } = useTheme();
     return (
         <Fader
             orientation="vertical"
@@ -25,7 +28,6 @@ export function VolumeFader(props: VolumeFaderProps) {
             step={0.001}
             keyStep={0.05}
             exponent={2}
-            color={colors.secondary}
             formatValue={formatVolume}
             style={tw`flex-1`}
             {...props}

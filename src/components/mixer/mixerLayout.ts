@@ -7,9 +7,10 @@ export const MASTER_WIDTH = 56;
 export const BANK_COLUMN_WIDTH = 48;
 export const PANEL_GAP = 6;
 const BANK_ROW_HEIGHT = TOUCH_TARGET_SIZE + PANEL_GAP;
-const KNOB_HEIGHT = 74;
+const STRIP_GAP = 1;
+const KNOB_HEIGHT = 76;
 /** The name, a fader of useful length, Mute and Solo. */
-const STRIP_HEIGHT_WITHOUT_KNOBS = 270;
+const STRIP_HEIGHT_WITHOUT_KNOBS = 285;
 const MIN_HEIGHT_FOR_ONE_COLUMN = 290;
 const MIN_HEIGHT_FOR_TWO_ROWS = 720;
 
@@ -24,7 +25,7 @@ function listKnobPages(stripHeight: number): StripKnob[][] {
 }
 
 function countColumns(availableWidth: number, stripWidth: number): number {
-    return [16, 8].find((count) => count * stripWidth <= availableWidth) ?? 4;
+    return [16, 8].find((count) => count * (stripWidth + STRIP_GAP) <= availableWidth) ?? 4;
 }
 
 /** Fits as many strips and knobs into the panel as keep their touch targets. */

@@ -6,13 +6,12 @@ import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Sheet } from '@/components/ui/Sheet';
 import { useTheme } from '@/hooks/useTheme';
 import { listClockedPads } from '@/music/bounce';
-import { MAX_NAME_LENGTH, normalizeName } from '@/music/name';
 import { getPadName } from '@/music/pad';
 import { hasSteps, VARIATION_NAMES } from '@/music/pattern';
 import type { Section } from '@/music/scene';
 import { replaceItem } from '@/music/sceneEdits';
 import { deleteSection, isPadOnInSection, switchPadInSection, updateSection } from '@/music/song';
-import { requestText } from '@/stores/dialogStore';
+import { requestName } from '@/stores/namePrompt';
 import { editScene, useScene } from '@/stores/sceneStore';
 import { overwriteSection } from '@/stores/songStore';
 import { navigateBack } from '@/utils/navigation';
@@ -27,16 +26,12 @@ interface SectionProps {
 }
 
 async function renameSection({ section, sectionIndex }: SectionProps): Promise<void> {
-    const text = await requestText({
+    const name = await requestName({
         title: 'Rename section',
         label: 'Name',
         initialValue: section.name,
-        confirmLabel: 'Rename',
-        maxLength: MAX_NAME_LENGTH,
-        validate: (name) => (normalizeName(name) ? null : 'Enter a name.'),
     });
-    if (text === null) return;
-    editScene((scene) => updateSection(scene, sectionIndex, { name: normalizeName(text) }));
+    if (name !== null) editScene((scene) => updateSection(scene, sectionIndex, { name }));
 }
 
 function SectionPad({ section, sectionIndex, padIndex }: SectionProps & { padIndex: number }) {
