@@ -1,8 +1,12 @@
+import { LOOP_TAKE_BARS } from '@/music/takes';
 import { readPreference, writePreference } from '@/services/preferences';
+import { ENUMS } from '@engine/protocol/enums';
+import { RECORDER_CONSTANTS } from '@engine/protocol/recorder';
 import { z } from 'zod';
 import { create } from 'zustand';
 
 const STORAGE_KEY = 'settings';
+const { MAX_LATENCY_OFFSET_MS } = RECORDER_CONSTANTS;
 
 /** A missing or invalid stored value falls back to its default alone. */
 const settingsSchema = z.object({
@@ -13,6 +17,11 @@ const settingsSchema = z.object({
     metronomeMode: z.enum(['off', 'recording', 'always']).catch('recording'),
     isCountInEnabled: z.boolean().catch(true),
     dismissedHintCount: z.int().min(0).catch(0),
+    recordMode: z.enum(ENUMS.RecordMode).catch('free'),
+    recordBars: z.literal(LOOP_TAKE_BARS).catch(2),
+    /** Added to the round trip that the device reports. */
+    latencyOffsetMs: z.number().min(-MAX_LATENCY_OFFSET_MS).max(MAX_LATENCY_OFFSET_MS).catch(0),
+    sessionExportChannels: z.literal([1, 2]).catch(1),
 });
 
 export type Settings = z.infer<typeof settingsSchema>;

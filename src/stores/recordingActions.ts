@@ -1,0 +1,98 @@
+/** The actions of the Recordings screen. Each is gated in the demo. */
+import { MAX_NAME_LENGTH, normalizeName } from '@/music/name';
+import {
+    deleteRecordingFiles,
+    getRecordingUri,
+    type Recording,
+    updateRecordingEntry,
+} from '@/services/recordings/sessionFiles';
+import { getServices } from '@/services/services';
+import { type ExportedFile, writeExportFile } from '@/services/sharing/exportFile';
+import { saveFile } from '@/services/sharing/saveFile';
+import { shareFile } from '@/services/sharing/shareFile';
+import { getErrorMessage } from '@/utils/errors';
+import { exportRecording } from '@engine/jobs/recordingJobs';
+import { requestConfirmation, requestText } from './dialogStore';
+import { requireFullEdition } from './editionGate';
+import { runWithProgress } from './jobProgressStore';
+import { showNotice } from './noticeStore';
+import { changeRecordings } from './recordingListStore';
+import {
+    cueRecording,
+    pauseRecording,
+    resumeRecording,
+    useRecordingPlayerStore,
+} from './recordingPlayerStore';
+import { getSetting } from './settingsStore';
+
+async function runGatedAction(action: () => Promise<void>): Promise<void> {
+    if (!(await requireFullEdition('useRecordings'))) return;
+    await action().catch((error) => showNotice(getErrorMessage(error), { isError: true }));
+}
+
+export function toggleRecordingPlayback({ id }: Recording): Promise<void> {
+    const { recordingId, streamId } = useRecordingPlayerStore.getState();
+    if (recordingId === id && streamId !== null) return pauseRecording();
+    return runGatedAction(async () => {
+        if (recordingId !== id) cueRecording(id);
+        resumeRecording();
+    });
+}
+
+export function renameRecording({ id, name }: Recording): Promise<void> {
+    return runGatedAction(async () => {
+        const text = await requestText({
+            title: 'Rename recording',
+            label: 'Name',
+            initialValue: name,
+            confirmLabel: 'Rename',
+            maxLength: MAX_NAME_LENGTH,
+            validate: (value) => (normalizeName(value) ? null : 'Enter a name.'),
+        });
+        if (text === null) return;
+        await changeRecordings(() => updateRecordingEntry(id, { name: normalizeName(text) }));
+    });
+}
+
+export function deleteRecording({ id, name }: Recording): Promise<void> {
+    return runGatedAction(async () => {
+        const isConfirmed = await requestConfirmation({
+            title: `Delete “${name}”?`,
+            message: 'This cannot be undone.',
+            confirmLabel: 'Delete',
+            isDestructive: true,
+        });
+        if (!isConfirmed) return;
+        await pauseRecording();
+        await changeRecordings(() => deleteRecordingFiles(id));
+    });
+}
+
+/** Resolves to null if the user cancels. */
+function writeRecordingExport({ id, name }: Recording): Promise<ExportedFile | null> {
+    const isMono = getSetting('sessionExportChannels') === 1;
+    return runWithProgress(`Exporting ${name}`, (options) =>
+        writeExportFile(name, 'wav', (uri) =>
+            exportRecording(
+                getServices().engineHost,
+                getRecordingUri(id),
+                { uri, isMono },
+                options,
+            ),
+        ),
+    );
+}
+
+export function saveRecordingAsWav(recording: Recording): Promise<void> {
+    return runGatedAction(async () => {
+        const file = await writeRecordingExport(recording);
+        if (file && (await saveFile(file))) showNotice(`${recording.name} is exported.`);
+    });
+}
+
+export function shareRecording(recording: Recording): Promise<void> {
+    return runGatedAction(async () => {
+        const file = await writeRecordingExport(recording);
+        if (file) await shareFile(file);
+    });
+}

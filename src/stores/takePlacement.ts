@@ -1,0 +1,68 @@
+/** Puts finished microphone takes in the library and on pads. */
+import { encodePadMask } from '@/music/padMask';
+import type { Sound } from '@/music/sample';
+import { assignLoopTake, createNumberedName } from '@/music/takes';
+import { readStatusValue, sendCommands } from '@/services/audio/engine';
+import { acquireSample } from '@/services/audio/sampleSlots';
+import { listUnstoredTakePaths, type LoopTiming, storeTake } from '@/services/recordings/takeFiles';
+import { getIsFullEdition } from './editionStore';
+import { addLibrarySound, useLibraryStore } from './libraryStore';
+import { editWithinLimit } from './padAssignment';
+
+interface FinishedTake {
+    path: string;
+    namePrefix: string;
+    loop: LoopTiming | null;
+    wasStartedInDemo: boolean;
+}
+
+/** Resolves to null if the take holds no audio. */
+export async function addTakeToLibrary(take: FinishedTake): Promise<Sound | null> {
+    const existingNames = useLibraryStore.getState().sounds.map(({ name }) => name);
+    const name = createNumberedName(take.namePrefix, existingNames);
+    const sound = await storeTake(take.path, name, take.loop);
+    const isTemporary = take.wasStartedInDemo && !getIsFullEdition();
+    if (sound) await addLibrarySound(sound, { isTemporary });
+    return sound;
+}
+
+/**
+ * Call at start-up, before a take can begin. Keeps the takes that a kill cut short; one that fails
+ * now is tried again at the next start.
+ */
+export async function recoverTakes(): Promise<void> {
+    try {
+        for (const path of await listUnstoredTakePaths()) {
+            await addTakeToLibrary({
+                path,
+                namePrefix: 'Recovered take',
+                loop: null,
+                wasStartedInDemo: false,
+            });
+        }
+    } catch (error) {
+        console.warn('A take could not be recovered', error);
+    }
+}
+
+/** The sample is loaded first, so that the pad can take over from the looper without a gap. */
+export async function handLoopToPad(
+    padIndex: number,
+    sound: Sound,
+    isLooperPlaying: () => boolean,
+): Promise<boolean> {
+    const lease = acquireSample(sound.hash);
+    await lease.loadError;
+    const isAssigned = await editWithinLimit((scene) => assignLoopTake(scene, padIndex, sound));
+    lease.release();
+    if (!isAssigned) return false;
+
+    if (isLooperPlaying()) {
+        const originBeats = readStatusValue('loopOriginBeats');
+        sendCommands({ type: 'joinLoopPad', padIndex, originBeats }, { type: 'releaseLoop' });
+    } else if (readStatusValue('isPlaying') === 0) {
+        const padMask = readStatusValue('activePadMask') | encodePadMask([padIndex]);
+        sendCommands({ type: 'setActivePads', padMask });
+    }
+    return true;
+}
