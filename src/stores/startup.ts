@@ -3,8 +3,10 @@ import { create } from 'zustand';
 import { startAudioLifecycle } from './audioLifecycle';
 import { startEngineSync } from './engineSync';
 import { startLibrary } from './libraryStore';
+import { startRecordingList } from './recordingListStore';
 import { startScenes } from './sceneStartup';
 import { startStepRecording } from './stepRecordingStore';
+import { recoverTakes } from './takePlacement';
 
 type StartupState = 'idle' | 'starting' | 'ready' | 'failed';
 
@@ -12,7 +14,7 @@ export const useStartupState = create<StartupState>(() => 'idle');
 
 /** Work that the pads don't wait for. */
 async function startBackgroundStores(): Promise<void> {
-    await startLibrary();
+    await Promise.all([startLibrary(), startRecordingList(), recoverTakes()]);
     await collectAudioGarbage();
 }
 

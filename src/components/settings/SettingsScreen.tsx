@@ -1,3 +1,4 @@
+import { LatencySettings } from '@/components/recorder/LatencySettings';
 import { AppText } from '@/components/ui/AppText';
 import { Fader } from '@/components/ui/Fader';
 import { Row } from '@/components/ui/Row';
@@ -59,6 +60,7 @@ export function SettingsScreen() {
                 onChange={(metronomeLevel) => updateSettings({ metronomeLevel })}
                 style={tw`mx-5`}
             />
+            <LatencySettings />
             <SectionHeader title="Storage used" />
             <StorageUsage />
             <SectionHeader title="Edition" />

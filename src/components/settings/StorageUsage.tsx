@@ -1,6 +1,7 @@
 import { Row } from '@/components/ui/Row';
 import { AUDIO_DIRECTORY } from '@/services/audio-files/audioPaths';
 import { measureDirectoryBytes } from '@/services/files/storageUsage';
+import { RECORDING_DIRECTORY } from '@/services/recordings/sessionFiles';
 import { SCENE_DIRECTORY } from '@/services/scenes/sceneRepository';
 import { formatByteCount } from '@/utils/format';
 import { useQuery } from '@tanstack/react-query';
@@ -20,6 +21,7 @@ export function StorageUsage() {
         <>
             <DirectorySizeRow label="Samples" directoryPath={AUDIO_DIRECTORY} />
             <DirectorySizeRow label="Scenes" directoryPath={SCENE_DIRECTORY} />
+            <DirectorySizeRow label="Session recordings" directoryPath={RECORDING_DIRECTORY} />
         </>
     );
 }

@@ -1,3 +1,4 @@
+import { RecordSessionButton } from '@/components/recorder/RecordSessionButton';
 import { useLayout } from '@/hooks/useLayout';
 import { useTheme } from '@/hooks/useTheme';
 import { useSampleLoadStore } from '@/stores/sampleLoadStore';
@@ -31,6 +32,7 @@ export function TransportBar() {
                     <View style={tw`h-5 w-px bg-line`} />
                     <TapTempoButton />
                 </View>
+                <RecordSessionButton />
                 <PlayButton />
             </View>
             <BeatIndicator />
