@@ -1,5 +1,4 @@
 /** The actions of the Recordings screen. Each is gated in the demo. */
-import { MAX_NAME_LENGTH, normalizeName } from '@/music/name';
 import {
     deleteRecordingFiles,
     getRecordingUri,
@@ -12,9 +11,10 @@ import { saveFile } from '@/services/sharing/saveFile';
 import { shareFile } from '@/services/sharing/shareFile';
 import { getErrorMessage } from '@/utils/errors';
 import { exportRecording } from '@engine/jobs/recordingJobs';
-import { requestConfirmation, requestText } from './dialogStore';
+import { requestConfirmation } from './dialogStore';
 import { requireFullEdition } from './editionGate';
 import { runWithProgress } from './jobProgressStore';
+import { requestName } from './namePrompt';
 import { showNotice } from './noticeStore';
 import { changeRecordings } from './recordingListStore';
 import {
@@ -41,16 +41,13 @@ export function toggleRecordingPlayback({ id }: Recording): Promise<void> {
 
 export function renameRecording({ id, name }: Recording): Promise<void> {
     return runGatedAction(async () => {
-        const text = await requestText({
+        const newName = await requestName({
             title: 'Rename recording',
             label: 'Name',
             initialValue: name,
-            confirmLabel: 'Rename',
-            maxLength: MAX_NAME_LENGTH,
-            validate: (value) => (normalizeName(value) ? null : 'Enter a name.'),
         });
-        if (text === null) return;
-        await changeRecordings(() => updateRecordingEntry(id, { name: normalizeName(text) }));
+        if (newName === null) return;
+        await changeRecordings(() => updateRecordingEntry(id, { name: newName }));
     });
 }
 

@@ -1,0 +1,179 @@
+import type {
+    AudioSession,
+    AudioSessionEvent,
+    MicrophonePermission,
+} from '@/services/audio-session/AudioSession';
+import { createListenerSet } from '@engine/listeners';
+import { createNodeHost } from '@engine/node/createNodeHost';
+import { NODE_FILE_SYSTEM } from '@engine/node/nodeFileSystem';
+import { expect, it, jest } from '@jest/globals';
+import { setImmediate } from 'node:timers/promises';
+import { createDevice, launchApp } from '../scenes/testApp';
+import { createSine } from '../support/signals';
+import { createTestPatterns, createTestScene } from '../support/testScenes';
+
+const SAMPLE_RATE = 48_000;
+
+function createAudioSession() {
+    const events = createListenerSet<AudioSessionEvent>();
+    const getPermission = jest.fn(async (): Promise<MicrophonePermission> => 'granted');
+    const audioSession: AudioSession = {
+        getMicrophonePermission: getPermission,
+        requestMicrophonePermission: getPermission,
+        openSettings: null,
+        acquireFocus: async () => true,
+        releaseFocus: async () => {},
+        setKeepAwake: async () => {},
+        setBackgroundRecording: async () => {},
+        subscribeToEvents: events.subscribe,
+    };
+    return { audioSession, getPermission, emitEvent: events.notify };
+}
+
+async function launchRecorder(device = createDevice({ isOwned: true }), host = createNodeHost()) {
+    const { audioSession, ...system } = createAudioSession();
+    const app = {
+        ...(await launchApp(device, { audioSession, engineHost: host })),
+        ...jest.requireActual<typeof import('./recordingModules')>('./recordingModules'),
+    };
+    app.replaceScene(
+        createTestScene([{ patterns: createTestPatterns({ steps: [0] }) }], { bpm: 240 }),
+    );
+    app.startAudioLifecycle();
+    app.startEngineSync();
+    await Promise.all([app.startLibrary(), app.startRecordingList()]);
+
+    return {
+        ...app,
+        ...system,
+        host,
+        listRecordings: () => app.useRecordingListStore.getState().recordings,
+        renderSeconds: (seconds: number) =>
+            host.render(seconds * SAMPLE_RATE, 128, createSine({ seconds })),
+    };
+}
+
+it('ends a session and a take at an interruption, and keeps both', async () => {
+    const app = await launchRecorder();
+    const recordings = [app.toggleSessionRecording(), app.recordTake()];
+    app.renderSeconds(1);
+
+    app.emitEvent('interruptionBegan');
+    await Promise.all(recordings);
+
+    expect(app.listRecordings()).toMatchObject([{ name: 'Session 1', durationMs: 1000 }]);
+    expect(app.getScene().pads[0].sample).toMatchObject({ name: 'Take 1', frames: SAMPLE_RATE });
+});
+
+it('runs the output in the background only until the session ends', async () => {
+    const app = await launchRecorder();
+    const session = app.toggleSessionRecording();
+    app.emitEvent('enteredBackground');
+    await setImmediate();
+    expect(app.host.getDeviceState().output).toBe('running');
+
+    await app.toggleSessionRecording();
+    app.renderSeconds(1);
+    await session;
+    await setImmediate();
+
+    expect(app.host.getDeviceState().output).toBe('stopped');
+});
+
+it('keeps a session of the full version after the entitlement is lost', async () => {
+    const device = createDevice({ isOwned: true });
+    const app = await launchRecorder(device);
+    const session = app.toggleSessionRecording();
+    app.renderSeconds(1);
+    app.emitEvent('interruptionBegan');
+    await session;
+
+    device.store.isFull.mockResolvedValue(false);
+    const demo = await launchRecorder(device);
+
+    expect(demo.getIsFullEdition()).toBe(false);
+    expect(demo.listRecordings()).toHaveLength(1);
+});
+
+it('lists what a session wrote before the disk filled, and says what happened', async () => {
+    const diskSize = 2 * 6 * SAMPLE_RATE;
+    const openOutput: typeof NODE_FILE_SYSTEM.openOutput = async (uri) => {
+        const file = await NODE_FILE_SYSTEM.openOutput(uri);
+        return {
+            ...file,
+            transferBytes: (bytes, offset) =>
+                file.transferBytes(bytes.subarray(0, diskSize - offset), offset),
+        };
+    };
+    const app = await launchRecorder(
+        undefined,
+        createNodeHost({ fileSystem: { ...NODE_FILE_SYSTEM, openOutput } }),
+    );
+    const session = app.toggleSessionRecording();
+    app.renderSeconds(3);
+    await session;
+
+    expect(app.listRecordings()).toMatchObject([{ durationMs: 2000 }]);
+    expect(app.user.showNotice).toHaveBeenLastCalledWith(
+        expect.stringContaining('Storage may be full'),
+        expect.objectContaining({ isError: true }),
+    );
+});
+
+it('locks the tempo only while a loop is being recorded', async () => {
+    const app = await launchRecorder();
+    app.updateSettings({ recordMode: 'loopSync' });
+    const take = app.recordTake();
+    app.setTempo(100);
+    expect(app.getScene().bpm).toBe(240);
+
+    app.finishTake();
+    app.renderSeconds(1);
+    await take;
+    app.setTempo(100);
+
+    expect(app.getScene().bpm).toBe(100);
+});
+
+it("replaces a pad's steps with a loop take in one undo step", async () => {
+    const app = await launchRecorder();
+    const initialScene = app.getScene();
+    app.updateSettings({ recordMode: 'loopSync', recordBars: 1 });
+    const take = app.recordTake();
+    app.renderSeconds(3);
+    app.finishTake();
+    app.renderSeconds(1);
+    await take;
+
+    const [pad] = app.getScene().pads;
+    expect(pad).toMatchObject({ playMode: 'loop', sample: { bars: 1, sourceBpm: 240 } });
+    expect(pad.patterns[0].steps).toEqual([]);
+    app.undoEdit();
+    expect(app.getScene()).toBe(initialScene);
+});
+
+it('sets the offset to the part of the measured round trip that the device does not report', async () => {
+    const app = await launchRecorder();
+    await app.host.changeDevice({ outputLatencySeconds: 0.02, inputLatencySeconds: 0.01 });
+    const calibration = app.calibrateLatency({});
+    await setImmediate();
+    let echo: Float32Array | undefined;
+    for (let count = 0; count < 50; count++)
+        echo = app.host.render(0.08 * SAMPLE_RATE, 128, echo).left;
+
+    expect(await calibration).toEqual({ outcome: 'measured', roundTripMs: 80, offsetMs: 50 });
+    expect(app.getSetting('latencyOffsetMs')).toBe(50);
+    expect(app.host.getDeviceState().input).toBe('closed');
+});
+
+it('opens a refused microphone on returning from the settings that allowed it', async () => {
+    const app = await launchRecorder();
+    app.getPermission.mockResolvedValueOnce('denied');
+    expect(await app.acquireMicrophone().pendingState).toBe('denied');
+    expect(app.host.getDeviceState().input).toBe('closed');
+
+    app.emitEvent('enteredForeground');
+    await setImmediate();
+
+    expect(app.useMicrophoneState.getState()).toBe('open');
+});
