@@ -1,37 +1,21 @@
-import { requestChoice } from '@/stores/dialogStore';
-import { getIsFullEdition } from '@/stores/editionStore';
-import { syncDraft } from '@/stores/sceneDraft';
-import { saveScene } from '@/stores/sceneSaving';
-import { selectHasUnsavedEdits, useSceneStore } from '@/stores/sceneStore';
+import { confirmExit, hasUnsavedWork } from '@/stores/unsavedWork';
 import { router } from 'expo-router';
 import { useEffect } from 'react';
 import { BackHandler } from 'react-native';
 
-async function confirmExit(): Promise<void> {
-    const choice = await requestChoice({
-        title: 'Close without saving?',
-        message: getIsFullEdition()
-            ? 'Your unsaved edits will be here when you come back.'
-            : 'The demo loses your edits when it closes.',
-        choices: [
-            { value: 'save', label: 'Save', variant: 'primary' },
-            { value: 'close', label: 'Close Beatslate', variant: 'destructive' },
-        ],
+/** Returns whether it consumed the Back action. */
+function handleBackPress(): boolean {
+    if (router.canGoBack() || !hasUnsavedWork()) return false;
+    void confirmExit().then((isConfirmed) => {
+        if (isConfirmed) BackHandler.exitApp();
     });
-    if (choice === null || (choice === 'save' && !(await saveScene()))) return;
-    await syncDraft();
-    BackHandler.exitApp();
+    return true;
 }
 
-/** Asks before Android's Back action closes the app on unsaved edits. */
+/** Asks before Android's Back action closes the app on unsaved work. */
 export function useExitPrompt(): void {
     useEffect(() => {
-        const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-            if (router.canGoBack() || !selectHasUnsavedEdits(useSceneStore.getState()))
-                return false;
-            void confirmExit();
-            return true;
-        });
+        const subscription = BackHandler.addEventListener('hardwareBackPress', handleBackPress);
         return () => subscription.remove();
     }, []);
 }

@@ -1,14 +1,14 @@
 import { syncDraft } from '@/stores/sceneDraft';
-import { selectHasUnsavedEdits, useSceneStore } from '@/stores/sceneStore';
+import { hasUnsavedWork } from '@/stores/unsavedWork';
 import { useEffect } from 'react';
 
 function handleBeforeUnload(event: BeforeUnloadEvent): void {
-    if (!selectHasUnsavedEdits(useSceneStore.getState())) return;
+    if (!hasUnsavedWork()) return;
     void syncDraft();
     event.preventDefault();
 }
 
-/** Has the browser ask before the tab closes on unsaved edits. */
+/** Has the browser ask before the tab closes on unsaved work. */
 export function useExitPrompt(): void {
     useEffect(() => {
         window.addEventListener('beforeunload', handleBeforeUnload);

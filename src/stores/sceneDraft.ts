@@ -13,19 +13,20 @@ const DRAFT_DELAY_MS = 1000;
 let timer: ReturnType<typeof setTimeout> | undefined;
 let hasReportedFailure = false;
 
-/** Makes the draft match the open scene now. Never rejects. */
-export async function syncDraft(): Promise<void> {
+/** Makes the draft match the open scene now. Resolves to false if storage fails. */
+export async function syncDraft(): Promise<boolean> {
     clearTimeout(timer);
     timer = undefined;
     try {
         if (!selectHasUnsavedEdits(useSceneStore.getState())) await deleteDraft();
         else if (getIsFullEdition()) await writeDraft(getSceneSnapshot());
         hasReportedFailure = false;
+        return true;
     } catch (error) {
-        if (hasReportedFailure) return;
-        hasReportedFailure = true;
         const message = `Your edits are not being backed up. ${describeFailure(error)}`;
-        showNotice(message, { isError: true });
+        if (!hasReportedFailure) showNotice(message, { isError: true });
+        hasReportedFailure = true;
+        return false;
     }
 }
 

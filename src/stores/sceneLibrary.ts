@@ -1,5 +1,5 @@
 /** The built-in, downloaded and saved scenes. */
-import { listSceneHashes, type Scene } from '@/music/scene';
+import type { Scene } from '@/music/scene';
 import { removeSound } from '@/music/sceneEdits';
 import { collectAudioGarbage } from '@/services/audio-files/garbageCollection';
 import { addRecentSceneId, readRecentSceneIds } from '@/services/scenes/recentScenes';

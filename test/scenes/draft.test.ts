@@ -1,8 +1,6 @@
 import { expect, jest, test } from '@jest/globals';
-import { createNodeFileStore } from '../../scripts/support/nodeFileStore';
-import { injectFault } from '../support/faultyFileStore';
 import { listFilePaths } from '../support/testServices';
-import { createDevice, launchApp, type TestApp } from './testApp';
+import { createDevice, launchApp, launchAppOnFullDisk, type TestApp } from './testApp';
 
 async function advanceTime(app: TestApp, durationMs: number): Promise<void> {
     jest.advanceTimersByTime(durationMs);
@@ -64,9 +62,7 @@ test.each(['saveScene', 'openNewScene'] as const)('%s removes the draft at once'
 
 test('a draft that cannot be written is reported once', async () => {
     const device = createDevice({ isOwned: true });
-    const fault = { semantics: 'browser', type: 'fullDisk', stepIndex: 0 } as const;
-    const fileStore = injectFault(createNodeFileStore(device.rootDirectory), fault);
-    const app = await launchApp(device, { fileStore });
+    const app = await launchAppOnFullDisk(device);
     app.setBpm(99);
     await app.syncDraft();
     await app.syncDraft();

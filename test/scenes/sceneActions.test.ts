@@ -3,11 +3,9 @@ import { BUILT_IN_SCENES } from '@content/factory';
 import { beforeEach, describe, expect, test } from '@jest/globals';
 import { readFileSync, renameSync, rmSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
-import { createNodeFileStore } from '../../scripts/support/nodeFileStore';
-import { injectFault } from '../support/faultyFileStore';
 import { VERSION_1_PATH } from '../support/sceneFiles';
 import { createTestDirectory, listFilePaths } from '../support/testServices';
-import { createDevice, launchApp, type TestApp } from './testApp';
+import { createDevice, launchApp, launchAppOnFullDisk, type TestApp } from './testApp';
 
 let device: ReturnType<typeof createDevice>;
 let app: TestApp;
@@ -85,9 +83,7 @@ describe('with a stored scene open', () => {
     });
 
     test('a save on a full disk says so and keeps the edits', async () => {
-        const fault = { semantics: 'phone', type: 'fullDisk', stepIndex: 0 } as const;
-        const fileStore = injectFault(createNodeFileStore(device.rootDirectory), fault);
-        app = await launchApp(device, { fileStore });
+        app = await launchAppOnFullDisk(device);
         app.setBpm(99);
         expect(await app.saveScene()).toBe(false);
         expect(app.user.showMessage).toHaveBeenCalledWith({

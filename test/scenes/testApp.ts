@@ -9,6 +9,7 @@ import { pathToFileURL } from 'node:url';
 import * as zod from 'zod';
 import { createMMKV } from '../../__mocks__/react-native-mmkv';
 import { createNodeFileStore } from '../../scripts/support/nodeFileStore';
+import { injectFault } from '../support/faultyFileStore';
 import { createTestHost } from '../support/testHost';
 import { createTestDirectory, createTestServices } from '../support/testServices';
 
@@ -29,7 +30,7 @@ export function createDevice({ isOwned }: { isOwned: boolean }) {
 function createUser() {
     return {
         requestText: jest.fn(async (): Promise<string | null> => 'My scene'),
-        requestChoice: jest.fn(async (): Promise<string | null> => 'discard'),
+        requestChoice: jest.fn(async (_request: object): Promise<string | null> => 'discard'),
         requestConfirmation: jest.fn(async () => true),
         showMessage: jest.fn<(text: { title: string; message: string }) => void>(),
         showNotice: jest.fn(),
@@ -91,6 +92,12 @@ export async function launchApp(
             return modules.importScene();
         },
     };
+}
+
+export function launchAppOnFullDisk(device: ReturnType<typeof createDevice>) {
+    const fault = { semantics: 'phone', type: 'fullDisk', stepIndex: 0 } as const;
+    const fileStore = injectFault(createNodeFileStore(device.rootDirectory), fault);
+    return launchApp(device, { fileStore });
 }
 
 export type TestApp = Awaited<ReturnType<typeof launchApp>>;
