@@ -11,10 +11,11 @@ import {
     updateSelectedPattern,
     updateTrackStep,
 } from '@/music/tracks';
-import { readStatusValue, sendCommands } from '@/services/audio/engine';
+import { readStatusValue } from '@/services/audio/engine';
 import { quantizeValue } from '@/utils/valueRange';
 import { ROOT_NOTE } from '@engine/protocol/limits';
 import { create } from 'zustand';
+import { auditionPad } from './audition';
 import { editScene, type GestureId, getScene, useScene } from './sceneStore';
 
 const MAX_AUDITION_SECONDS = 1.5;
@@ -81,20 +82,11 @@ export function switchVariation(padIndex: number, variationIndex: number): void 
 
 /** Plays the start of a track's sound, or of one step's, unless its pattern is already heard. */
 export function auditionTrack(padIndex: number, step?: Step): void {
-    const { sample } = getScene().pads[padIndex];
-    if (!sample || (isPatternRunning(padIndex) && hasSteps(getPattern(padIndex)))) return;
-    const range = sample.slices.find((slice) => slice.id === step?.sliceId) ?? sample;
-    const frameCount = Math.min(
-        range.endFrame - range.startFrame,
-        Math.round(MAX_AUDITION_SECONDS * sample.sampleRate),
-    );
-    const startFrame = sample.reversed ? range.endFrame - frameCount : range.startFrame;
-    sendCommands({
-        type: 'auditionPad',
-        padIndex,
+    if (isPatternRunning(padIndex) && hasSteps(getPattern(padIndex))) return;
+    auditionPad(padIndex, {
+        range: getScene().pads[padIndex].sample?.slices.find(({ id }) => id === step?.sliceId),
         note: step?.note ?? ROOT_NOTE,
-        startFrame,
-        endFrame: startFrame + frameCount,
+        maxSeconds: MAX_AUDITION_SECONDS,
     });
 }
 

@@ -2,7 +2,7 @@
 import type { GestureResponderEvent, ViewProps } from 'react-native';
 
 /** Receives a `KeyboardEvent.key` value and returns whether it handled the key. */
-export type KeyHandler = (key: string) => boolean;
+export type KeyHandler = (key: string, isRepeat: boolean) => boolean;
 
 /** Makes a view focusable. Phones deliver adjustment keys as accessibility actions. */
 export function createKeyProps(_handleKey: KeyHandler): ViewProps {

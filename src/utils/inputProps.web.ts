@@ -9,7 +9,7 @@ export function createKeyProps(handleKey: KeyHandler) {
     return {
         tabIndex: 0,
         onKeyDown: (event: KeyboardEvent) => {
-            if (!handleKey(event.key)) return;
+            if (!handleKey(event.key, event.repeat)) return;
             event.preventDefault();
             event.stopPropagation();
         },
@@ -22,9 +22,9 @@ export function createKeyProps(handleKey: KeyHandler) {
 
 export function createActivationProps(onActivate: () => void, handleKey?: KeyHandler) {
     return {
-        ...createKeyProps((key) => {
-            if (key !== 'Enter' && key !== ' ') return handleKey?.(key) ?? false;
-            onActivate();
+        ...createKeyProps((key, isRepeat) => {
+            if (key !== 'Enter' && key !== ' ') return handleKey?.(key, isRepeat) ?? false;
+            if (!isRepeat) onActivate();
             return true;
         }),
         // A screen reader's click has a `detail` of 0. Gestures handle real pointers.

@@ -1,0 +1,32 @@
+import { sendCommands } from '@/services/audio/engine';
+import { ROOT_NOTE } from '@engine/protocol/limits';
+import { getScene } from './sceneStore';
+
+interface AuditionOptions {
+    /** In source frames. Defaults to the range between the handles. */
+    range?: { startFrame: number; endFrame: number };
+    note?: number;
+    maxSeconds?: number;
+}
+
+/** Plays a pad's sample once, without launching or recording anything. */
+export function auditionPad(
+    padIndex: number,
+    { range, note = ROOT_NOTE, maxSeconds = Infinity }: AuditionOptions = {},
+): void {
+    const { sample } = getScene().pads[padIndex];
+    if (!sample) return;
+    const bounds = range ?? sample;
+    const frameCount = Math.min(
+        bounds.endFrame - bounds.startFrame,
+        Math.round(maxSeconds * sample.sampleRate),
+    );
+    const startFrame = sample.reversed ? bounds.endFrame - frameCount : bounds.startFrame;
+    sendCommands({
+        type: 'auditionPad',
+        padIndex,
+        note,
+        startFrame,
+        endFrame: startFrame + frameCount,
+    });
+}
