@@ -5,6 +5,7 @@ import type { Scene } from '@/music/scene';
 import { exceedsSceneLimit, SCENE_LIMIT_MESSAGE } from '@/music/sceneLimits';
 import { exportMix, exportStems, renderLoopSound } from '@/services/audio/exportAudio';
 import type { RenderRange } from '@/services/audio/renderScene';
+import { saveFile } from '@/services/sharing/saveFile';
 import { shareFile } from '@/services/sharing/shareFile';
 import { requestConfirmation } from './dialogStore';
 import { requireFullEdition } from './editionGate';
@@ -19,7 +20,11 @@ import { selectPad } from './selectionStore';
 
 export type ExportContent = 'mix' | 'stems';
 
-export async function exportAudio(range: RenderRange, content: ExportContent): Promise<boolean> {
+export async function exportAudio(
+    range: RenderRange,
+    content: ExportContent,
+    delivery: 'save' | 'share',
+): Promise<boolean> {
     const scene = getSceneSnapshot();
     if (!(await requireFullEdition('exportAudio'))) return false;
     return runSceneAction('Audio could not be exported', async () => {
@@ -27,8 +32,11 @@ export async function exportAudio(range: RenderRange, content: ExportContent): P
         const file = await runWithProgress('Exporting audio', (options) =>
             writeFile(scene, range, options),
         );
-        if (file) await shareFile(file);
-        return file !== null;
+        if (!file) return false;
+        if (delivery === 'share') return shareFile(file).then(() => true);
+        const isSaved = await saveFile(file);
+        if (isSaved) showNotice(`Exported “${scene.name}”`);
+        return isSaved;
     });
 }
 

@@ -11,10 +11,10 @@ import { describeSlotEffects, EFFECT_NAMES, formatSlotName } from '@/music/effec
 import { getPadName } from '@/music/pad';
 import type { Scene } from '@/music/scene';
 import type { SceneEdit } from '@/music/sceneEdits';
-import { readStatusValue, sendCommands } from '@/services/audio/engine';
+import { readStatusValue } from '@/services/audio/engine';
 import type { EffectType } from '@engine/protocol/enums';
-import { ROOT_NOTE } from '@engine/protocol/limits';
 import { create } from 'zustand';
+import { auditionPad } from './audition';
 import { requestChoice } from './dialogStore';
 import { showNotice } from './noticeStore';
 import { editScene, type GestureId, getScene } from './sceneStore';
@@ -81,20 +81,13 @@ export function changePadSend(
     return editRouting(slotIndex, edit, gestureId);
 }
 
-function auditionSelectedPad(): void {
-    const padIndex = getSelectedPadIndex();
-    const { sample } = getScene().pads[padIndex];
-    if (!sample) return;
-    const { startFrame } = sample;
-    const endFrame = Math.min(sample.endFrame, startFrame + AUDITION_SECONDS * sample.sampleRate);
-    sendCommands({ type: 'auditionPad', padIndex, note: ROOT_NOTE, startFrame, endFrame });
-}
-
 export async function chooseEffectType(position: EffectPosition, type: EffectType): Promise<void> {
     const { slotIndex } = position;
     const wasFed = isSlotFed(getScene(), slotIndex);
     await editRouting(slotIndex, (scene) => setEffectType(scene, position, type));
     if (wasFed || !isSlotFed(getScene(), slotIndex)) return;
     showNotice(`Your pads now feed ${EFFECT_NAMES[type]}. Set each one under Sends.`);
-    if (!readStatusValue('isPlaying')) auditionSelectedPad();
+    if (!readStatusValue('isPlaying')) {
+        auditionPad(getSelectedPadIndex(), { maxSeconds: AUDITION_SECONDS });
+    }
 }

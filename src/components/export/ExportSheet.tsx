@@ -12,6 +12,7 @@ import { exportAudio, type ExportContent } from '@/stores/audioExport';
 import { formatClockTime } from '@/utils/format';
 import { navigateBack } from '@/utils/navigation';
 import { useState } from 'react';
+import { View } from 'react-native';
 import { DEFAULT_LOOP_BARS, LoopLengthRow } from './LoopLengthRow';
 
 const RANGE_OPTIONS = [
@@ -41,13 +42,23 @@ export function ExportSheet() {
     const isSilent = listRangePads(scene, range).length === 0;
 
     const footer = (
-        <Button
-            label={content === 'mix' ? 'Export WAV' : 'Export stems'}
-            icon="share-outline"
-            size="large"
-            disabled={isSilent}
-            onPress={() => void runAndClose(() => exportAudio(range, content))}
-        />
+        <View style={tw`flex-row gap-2`}>
+            <Button
+                label={content === 'mix' ? 'Export WAV' : 'Export stems'}
+                size="large"
+                disabled={isSilent}
+                onPress={() => void runAndClose(() => exportAudio(range, content, 'save'))}
+                style={tw`flex-1`}
+            />
+            <Button
+                label="Share"
+                icon="share-outline"
+                variant="secondary"
+                size="large"
+                disabled={isSilent}
+                onPress={() => void runAndClose(() => exportAudio(range, content, 'share'))}
+            />
+        </View>
     );
     return (
         <Sheet title="Export audio" footer={footer}>

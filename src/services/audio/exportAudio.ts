@@ -21,6 +21,7 @@ const BYTES_PER_SECOND = 2 * 3 * FILE_LIMITS.RECORDING_SAMPLE_RATE;
 /** Leaves room for the tails within the 4 GB of a ZIP file. */
 const MAX_STEM_BYTES = 3e9;
 const RENDER_PROGRESS_SHARE = 0.8;
+const SILENCE_MESSAGE = 'Nothing sounds in these bars. Check the steps and the volumes.';
 
 export function getRangeSeconds(scene: Scene, range: RenderRange): number {
     return getBarsSeconds(
@@ -84,6 +85,7 @@ export async function exportStems(
             files,
             renderOptions,
         );
+        if (audibleStems.length === 0) throw new RenderRefusedError(SILENCE_MESSAGE);
         return writeExportFile(`${scene.name} stems`, 'zip', (uri) =>
             packZip(
                 engineHost,
@@ -112,10 +114,7 @@ export function renderLoopSound(
             uri,
             options,
         );
-        if (peak === 0)
-            throw new RenderRefusedError(
-                'Nothing sounds in these bars. Check the steps and the volumes.',
-            );
+        if (peak === 0) throw new RenderRefusedError(SILENCE_MESSAGE);
         const { hash, sampleRate, bitDepth, channels, frames } = await importWav(
             engineHost,
             uri,
