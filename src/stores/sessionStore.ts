@@ -54,6 +54,9 @@ async function writeSession(streamId: number): Promise<void> {
 }
 
 async function recordSession(): Promise<void> {
+    if (getServices().engineHost.getDeviceState().output === 'failed') {
+        return showNotice('Recording cannot start while the sound is off.', { isError: true });
+    }
     const streamId = createStreamId();
     useSessionStore.setState({ phase: 'recording' });
     const unregister = registerActiveRecording({

@@ -2,9 +2,14 @@
 import { encodePadMask } from '@/music/padMask';
 import type { Sound } from '@/music/sample';
 import { assignLoopTake, createNumberedName } from '@/music/takes';
+import { adoptAudioFile } from '@/services/audio-files/audioFiles';
 import { readStatusValue, sendCommands } from '@/services/audio/engine';
 import { acquireSample } from '@/services/audio/sampleSlots';
-import { listUnstoredTakePaths, type LoopTiming, storeTake } from '@/services/recordings/takeFiles';
+import {
+    listUnstoredTakePaths,
+    type LoopTiming,
+    readTakeSound,
+} from '@/services/recordings/takeFiles';
 import { getIsFullEdition } from './editionStore';
 import { addLibrarySound, useLibraryStore } from './libraryStore';
 import { editWithinLimit } from './padAssignment';
@@ -20,9 +25,12 @@ interface FinishedTake {
 export async function addTakeToLibrary(take: FinishedTake): Promise<Sound | null> {
     const existingNames = useLibraryStore.getState().sounds.map(({ name }) => name);
     const name = createNumberedName(take.namePrefix, existingNames);
-    const sound = await storeTake(take.path, name, take.loop);
+    const sound = await readTakeSound(take.path, name, take.loop);
+    if (!sound) return null;
     const isTemporary = take.wasStartedInDemo && !getIsFullEdition();
-    if (sound) await addLibrarySound(sound, { isTemporary });
+    // The file moves last, so that after a failure here the next start still finds it.
+    await addLibrarySound(sound, { isTemporary });
+    await adoptAudioFile(take.path, sound.hash);
     return sound;
 }
 

@@ -4,11 +4,11 @@ import { Touchable } from '@/components/ui/Touchable';
 import { useStatusState } from '@/hooks/useEngineStatus';
 import { useTheme } from '@/hooks/useTheme';
 import { sendCommands } from '@/services/audio/engine';
+import { auditionPad } from '@/stores/audition';
 import { useMicrophoneState } from '@/stores/microphoneStore';
 import { selectPad } from '@/stores/selectionStore';
 import { useSetting } from '@/stores/settingsStore';
 import { finishTake, recordTake, useTakeStore } from '@/stores/takeStore';
-import { ROOT_NOTE } from '@engine/protocol/limits';
 import { router } from 'expo-router';
 import type { ComponentProps } from 'react';
 import { View } from 'react-native';
@@ -78,15 +78,7 @@ function OverdubButton() {
 
 function auditionLastTake() {
     const { lastTake } = useTakeStore.getState();
-    if (!lastTake) return;
-    const { padIndex, sound } = lastTake;
-    sendCommands({
-        type: 'auditionPad',
-        padIndex,
-        note: ROOT_NOTE,
-        startFrame: 0,
-        endFrame: sound.frames,
-    });
+    if (lastTake) auditionPad(lastTake.padIndex);
 }
 
 function editLastTake() {

@@ -8,6 +8,7 @@ import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 const BIN_INDEXES = Array.from({ length: RECORDER_CONSTANTS.TAKE_WAVEFORM_LENGTH }, (_, i) => i);
 /** In points. */
 const MIN_BIN_HEIGHT = 3;
+const MAX_BIN_HEIGHT = 360;
 /** The rest of a bin's width is the gap. */
 const BIN_FILL = 0.56;
 
@@ -65,7 +66,7 @@ export function TakeWaveform({ color, barCount, hasTake, hasPlayhead }: TakeWave
                         key={binIndex}
                         binIndex={binIndex}
                         width={(BIN_FILL * width) / BIN_INDEXES.length}
-                        maxHeight={hasTake ? height : 0}
+                        maxHeight={hasTake ? Math.min(height, MAX_BIN_HEIGHT) : 0}
                         color={color}
                     />
                 ))}

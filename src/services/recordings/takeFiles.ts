@@ -1,6 +1,5 @@
 /** Microphone takes, from when they are recorded until they are among the library's files. */
 import type { Sound } from '@/music/sample';
-import { adoptAudioFile } from '@/services/audio-files/audioFiles';
 import { createTemporaryDirectory } from '@/services/files/temporaryFiles';
 import { getServices } from '@/services/services';
 import { createId } from '@/utils/id';
@@ -28,8 +27,8 @@ export async function listUnstoredTakePaths(): Promise<string[]> {
     return files.map((file) => `${TAKE_DIRECTORY}/${file.name}`);
 }
 
-/** Moves the take into the audio files. One without audio is deleted, and gives null. */
-export async function storeTake(
+/** Hashes the take. One without audio is deleted, and gives null. */
+export async function readTakeSound(
     path: string,
     name: string,
     loop: LoopTiming | null,
@@ -43,7 +42,6 @@ export async function storeTake(
         await fileStore.deleteFile(path);
         return null;
     }
-    await adoptAudioFile(path, info.hash);
     const { acid, ...format } = info;
     return {
         ...format,
