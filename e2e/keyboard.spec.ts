@@ -1,3 +1,4 @@
+import { createRandom } from '@content/random';
 import { measurePeak, measureToneAmplitude } from '../test/support/analysis';
 import type { AppDriver } from './support/AppDriver';
 import { expect, test } from './support/fixtures';
@@ -23,6 +24,10 @@ async function expectSemitones(app: AppDriver, expected: number[]): Promise<void
         );
     };
     await expect.poll(listSemitones).toEqual(expected);
+}
+
+async function expectSilence(app: AppDriver): Promise<void> {
+    await expect.poll(async () => measurePeak((await app.audio.record(0.1)).left)).toBe(0);
 }
 
 test.use({ viewport: { width: 360, height: 640 } });
@@ -72,9 +77,37 @@ for (const [name, interruptTouch] of Object.entries(INTERRUPTIONS)) {
 
         await interruptTouch(app);
 
-        await expect.poll(async () => measurePeak((await app.audio.record(0.1)).left)).toBe(0);
+        await expectSilence(app);
     });
 }
+
+test('random playing with ten fingers leaves no note sounding', async ({ app }) => {
+    const random = createRandom(1);
+    const points: Point[] = [];
+    for (const noteName of ['C3', 'F#3', 'B3', 'D4', 'A4'])
+        points.push(await locateKey(app, noteName));
+    const heldFingerIds = new Set<number>();
+
+    const audio = await app.audio.record(0.1, async () => {
+        for (let actionIndex = 0; actionIndex < 60; actionIndex++) {
+            const fingerId = Math.floor(random() * 10);
+            const point = points[Math.floor(random() * points.length)];
+            if (!heldFingerIds.has(fingerId)) {
+                heldFingerIds.add(fingerId);
+                await app.touch.press(point, fingerId);
+            } else if (random() < 0.5) {
+                await app.touch.move(point, { fingerId, stepCount: 1 });
+            } else {
+                heldFingerIds.delete(fingerId);
+                await app.touch.release(fingerId);
+            }
+        }
+    });
+    for (const fingerId of heldFingerIds) await app.touch.release(fingerId);
+
+    expect(measurePeak(audio.left)).toBeGreaterThan(0.1);
+    await expectSilence(app);
+});
 
 test('the scale lock moves a key to the nearest note of the scale', async ({ app }) => {
     for (const name of [/^Scale, /, 'Minor pentatonic', 'Close']) await app.tap(name);

@@ -18,7 +18,7 @@ export function hasStepsOnPage({ steps, length }: Pattern, pageIndex: number): b
     );
 }
 
-export function findStep(pattern: Pattern, stepIndex: number): Step | undefined {
+function findStep(pattern: Pattern, stepIndex: number): Step | undefined {
     return pattern.steps.find((step) => step.index === stepIndex);
 }
 

@@ -21,6 +21,10 @@ export function useVisibleJob(): RunningJob | undefined {
     return useJobProgressStore(({ jobs }) => jobs.find((job) => job.isVisible));
 }
 
+export function useIsJobVisible(): boolean {
+    return useJobProgressStore(({ jobs }) => jobs.some((job) => job.isVisible));
+}
+
 /**
  * Runs `runJob` under a dialog with progress and Cancel. Resolves to null if it rejects after
  * Cancel; any other rejection propagates.

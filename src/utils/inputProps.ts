@@ -10,7 +10,7 @@ export function createKeyProps(_handleKey: KeyHandler): ViewProps {
 }
 
 /** Makes a view focusable and activatable by a screen reader, Enter or Space. */
-export function createActivationProps(onActivate: () => void, _handleKey?: KeyHandler): ViewProps {
+export function createActivationProps(onActivate: () => void): ViewProps {
     const props = {
         focusable: true,
         onAccessibilityTap: onActivate,

@@ -20,10 +20,10 @@ export function createKeyProps(handleKey: KeyHandler) {
     };
 }
 
-export function createActivationProps(onActivate: () => void, handleKey?: KeyHandler) {
+export function createActivationProps(onActivate: () => void) {
     return {
         ...createKeyProps((key, isRepeat) => {
-            if (key !== 'Enter' && key !== ' ') return handleKey?.(key, isRepeat) ?? false;
+            if (key !== 'Enter' && key !== ' ') return false;
             if (!isRepeat) onActivate();
             return true;
         }),
