@@ -1,5 +1,5 @@
 import { requireAudioSessionModule } from '@modules/audio-session/src/AudioSessionModule';
-import { AppState, Linking } from 'react-native';
+import { AppState, Linking, Platform } from 'react-native';
 import type { AudioSession } from './AudioSession';
 
 export function createAudioSession(): AudioSession {
@@ -28,7 +28,10 @@ export function createAudioSession(): AudioSession {
                 // iOS's `inactive` (Control Centre, a system prompt) leaves the app visible.
                 AppState.addEventListener('change', (appState) => {
                     if (appState === 'active') listener('enteredForeground');
-                    if (appState === 'background') listener('enteredBackground');
+                    // Android reports `background` under a prompt too, so its module sends this.
+                    if (appState === 'background' && Platform.OS === 'ios') {
+                        listener('enteredBackground');
+                    }
                 }),
             ];
             return () => subscriptions.forEach((subscription) => subscription.remove());
