@@ -1,6 +1,7 @@
 import { createEmptyPad, type Pad } from '@/music/pad';
 import { createStep, EMPTY_PATTERN, type Pattern, VARIATION_NAMES } from '@/music/pattern';
-import { createSample, type Slice } from '@/music/sample';
+import { createSample } from '@/music/sample';
+import { sliceEqually } from '@/music/slices';
 import { ROOT_NOTE } from '@engine/protocol/limits';
 import { parsePhrase } from '../compose/notation';
 import { type PadSpec, ROLE_COLORS } from '../compose/sceneSpec';
@@ -20,14 +21,6 @@ function compilePattern(phrase: string, rootNote: number): Pattern {
     return { ...EMPTY_PATTERN, length: stepCount, steps };
 }
 
-function createEqualSlices(frameCount: number, sliceCount: number): Slice[] {
-    return Array.from({ length: sliceCount }, (_, id) => ({
-        id,
-        startFrame: Math.round((id * frameCount) / sliceCount),
-        endFrame: Math.round(((id + 1) * frameCount) / sliceCount),
-    }));
-}
-
 export function compilePad(padSpec: PadSpec, { sound, spec, loudnessDb }: RenderedSound): Pad {
     const { role, levelDb, edits, sliceCount = 0, patterns } = padSpec;
     const defaults = createEmptyPad(0);
@@ -43,7 +36,7 @@ export function compilePad(padSpec: PadSpec, { sound, spec, loudnessDb }: Render
             ...createSample(sound),
             ...edits,
             gainDb,
-            slices: createEqualSlices(sound.frames, sliceCount),
+            slices: sliceEqually(createSample(sound), sliceCount).slices,
         },
         playMode: padSpec.playMode ?? defaults.playMode,
         startMode: padSpec.startMode ?? (padSpec.playMode === 'loop' ? 'nextBar' : 'instant'),

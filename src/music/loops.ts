@@ -2,6 +2,7 @@
 import type { SampleKind } from '@engine/protocol/enums';
 import { MAX_LOOP_BARS } from '@engine/protocol/limits';
 import type { Sample, Sound } from './sample';
+import { fitSlicesToHandles } from './slices';
 
 /** Seconds in a 4/4 bar at 1 BPM. */
 const BAR_SECONDS_AT_ONE_BPM = 240;
@@ -71,5 +72,5 @@ export function setSampleKind(sample: Sample, kind: SampleKind, sceneBpm: number
     const endFrame = exceedsLoopLimit(exactBars)
         ? sample.startFrame + limitFrames
         : sample.endFrame;
-    return setSampleBars({ ...sample, endFrame }, roundBars(exactBars));
+    return setSampleBars(fitSlicesToHandles({ ...sample, endFrame }), roundBars(exactBars));
 }

@@ -9,6 +9,7 @@ import type { Pad } from './pad';
 import { encodePadMask } from './padMask';
 import { createStep, getStepsPerBar, type Step } from './pattern';
 import type { Sample } from './sample';
+import { getSampleGain, getTuneSemitones } from './sampleEdits';
 import type { Scene } from './scene';
 
 /** Gives the engine slot of an audio file. It must answer for the hashes of both scenes. */
@@ -157,9 +158,9 @@ function createSampleCommand(
         sourceBpm: sample.sourceBpm ?? 0,
         bars: sample.bars ?? 0,
         keepPitch: sample.keepPitch,
-        gain: sample.normalizeGain * 10 ** (sample.gainDb / 20),
+        gain: getSampleGain(sample),
         pan: sample.pan,
-        tuneSemitones: sample.tuneSemis + sample.tuneCents / 100,
+        tuneSemitones: getTuneSemitones(sample),
         attackMs: sample.attackMs,
         decayMs: sample.decayMs,
     };

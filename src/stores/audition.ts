@@ -1,4 +1,5 @@
 import { sendCommands } from '@/services/audio/engine';
+import { NONE } from '@engine/protocol/fields';
 import { ROOT_NOTE } from '@engine/protocol/limits';
 import { getScene } from './sceneStore';
 
@@ -16,6 +17,11 @@ export function auditionPad(
 ): void {
     const { sample } = getScene().pads[padIndex];
     if (!sample) return;
+    if (!range && maxSeconds === Infinity) {
+        // Without frames, the voice follows the handles while it sounds.
+        sendCommands({ type: 'auditionPad', padIndex, note, startFrame: NONE, endFrame: NONE });
+        return;
+    }
     const bounds = range ?? sample;
     const frameCount = Math.min(
         bounds.endFrame - bounds.startFrame,
@@ -29,4 +35,8 @@ export function auditionPad(
         startFrame,
         endFrame: startFrame + frameCount,
     });
+}
+
+export function stopAudition(): void {
+    sendCommands({ type: 'stopAudition' });
 }

@@ -1,0 +1,136 @@
+import { triggerHaptic } from '@/components/ui/haptics';
+import { TOUCH_TARGET_SIZE } from '@/constants/theme';
+import { useSwipeGestures } from '@/contexts/SwipeContext';
+import { useGestureId } from '@/hooks/useGestureId';
+import type { Sample } from '@/music/sample';
+import { removeMarker } from '@/music/slices';
+import { type Boundary, editSample, finishBoundaryMove, moveBoundary } from '@/stores/editorStore';
+import { addMarkerAtFrame, auditionFromFrame } from '@/stores/slicerActions';
+import { Gesture, PointerType } from 'react-native-gesture-handler';
+import { useSharedValue } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+import type { EditedPadProps } from './editedPad';
+import {
+    convertFrameToX,
+    convertXToFrame,
+    type FrameAxis,
+    getFramesPerPoint,
+    panViewport,
+    zoomViewport,
+} from './viewport';
+
+// Distances are in points.
+const DRAG_THRESHOLD = 6;
+const GRAB_DISTANCE = TOUCH_TARGET_SIZE / 2;
+const SNAP_DISTANCE = 10;
+const MARKER_REMOVAL_DISTANCE = 8;
+const LONG_PRESS_MS = 400;
+
+interface Grip {
+    boundary: Boundary;
+    frame: number;
+}
+
+function listGrips({ startFrame, endFrame, slices }: Sample): Grip[] {
+    return [
+        { boundary: 'startFrame', frame: startFrame },
+        ...slices.slice(1).map((slice, index) => ({ boundary: index, frame: slice.startFrame })),
+        { boundary: 'endFrame', frame: endFrame },
+    ];
+}
+
+function findNearestGrip(
+    axis: FrameAxis,
+    grips: Grip[],
+    x: number,
+    maxDistance: number,
+): Grip | null {
+    'worklet';
+    const getDistance = (grip: Grip) => Math.abs(convertFrameToX(axis, grip.frame) - x);
+    const nearest = grips.reduce((a, b) => (getDistance(b) < getDistance(a) ? b : a));
+    return getDistance(nearest) <= maxDistance ? nearest : null;
+}
+
+/**
+ * One finger drags the nearest boundary, or else pans; two fingers pan and zoom. A tap plays, and
+ * a hold adds or removes a marker.
+ */
+export function useWaveformGesture(
+    axis: FrameAxis,
+    height: number,
+    { padIndex, sample }: EditedPadProps,
+) {
+    const swipeGestures = useSwipeGestures();
+    const { getGestureId, finishGesture } = useGestureId();
+    const grips = listGrips(sample);
+    const handleGrips = [grips[0], grips[grips.length - 1]];
+    /** `offsetX` is from the finger to the boundary, so that the boundary doesn't jump. */
+    const drag = useSharedValue<{ boundary: Boundary; offsetX: number } | null>(null);
+    const pinchCenterX = useSharedValue(0);
+
+    const reportDrag = (boundary: Boundary, frame: number, snapFrames: number) =>
+        moveBoundary({ padIndex, boundary, snapFrames, gestureId: getGestureId() }, frame);
+    const finishDrag = (boundary: Boundary, snapFrames: number) => {
+        void finishBoundaryMove({ padIndex, boundary, snapFrames, gestureId: getGestureId() });
+        finishGesture();
+    };
+    const toggleMarker = (boundary: Boundary | null, frame: number) => {
+        triggerHaptic();
+        if (boundary === null) addMarkerAtFrame(padIndex, frame);
+        if (typeof boundary === 'number')
+            editSample(padIndex, (current) => removeMarker(current, boundary));
+    };
+
+    const pan = Gesture.Pan()
+        .minDistance(DRAG_THRESHOLD)
+        .averageTouches(true)
+        .blocksExternalGesture(...swipeGestures)
+        .onBegin(({ x, y }) => {
+            // At the height of its knob, a handle wins over the markers that crowd it.
+            const isAtKnobHeight = Math.abs(y - height / 2) <= GRAB_DISTANCE;
+            const grip =
+                (isAtKnobHeight ? findNearestGrip(axis, handleGrips, x, GRAB_DISTANCE) : null) ??
+                findNearestGrip(axis, grips, x, GRAB_DISTANCE);
+            drag.set(
+                grip && { boundary: grip.boundary, offsetX: convertFrameToX(axis, grip.frame) - x },
+            );
+        })
+        .onStart(({ numberOfPointers }) => {
+            if (numberOfPointers > 1) drag.set(null);
+        })
+        .onChange(({ x, changeX, numberOfPointers }) => {
+            const current = drag.get();
+            if (!current) return panViewport(axis, changeX);
+            if (numberOfPointers > 1) return;
+            const frame = convertXToFrame(axis, x + current.offsetX);
+            scheduleOnRN(
+                reportDrag,
+                current.boundary,
+                frame,
+                SNAP_DISTANCE * getFramesPerPoint(axis),
+            );
+        })
+        .onEnd(() => {
+            const current = drag.get();
+            if (current)
+                scheduleOnRN(finishDrag, current.boundary, SNAP_DISTANCE * getFramesPerPoint(axis));
+        });
+    // The event's own focalX is relative to the view on phones, but to the page in a browser.
+    const pinch = Gesture.Pinch()
+        .onTouchesMove(({ allTouches }) =>
+            pinchCenterX.set(allTouches.reduce((sum, { x }) => sum + x, 0) / allTouches.length),
+        )
+        .onChange(({ scaleChange }) => zoomViewport(axis, scaleChange, pinchCenterX.get()));
+    const longPress = Gesture.LongPress()
+        .minDuration(LONG_PRESS_MS)
+        .onStart(({ x, pointerType }) => {
+            if (pointerType === PointerType.KEY) return;
+            const grip = findNearestGrip(axis, grips, x, MARKER_REMOVAL_DISTANCE);
+            scheduleOnRN(toggleMarker, grip && grip.boundary, convertXToFrame(axis, x));
+        });
+    const tap = Gesture.Tap().onStart(({ x, pointerType }) => {
+        if (pointerType === PointerType.KEY) return;
+        scheduleOnRN(auditionFromFrame, padIndex, convertXToFrame(axis, x));
+    });
+    return Gesture.Race(Gesture.Simultaneous(pan, pinch), longPress, tap);
+}

@@ -1,0 +1,91 @@
+/** Measurements of stored audio files. The core reads the audio; only summaries reach JavaScript. */
+import type { Sound } from '@/music/sample';
+import type { FrameRange } from '@/music/sampleEdits';
+import { resolveAudioUri } from '@/services/audio-files/audioFiles';
+import { getServices } from '@/services/services';
+import type { JobOptions } from '@engine/EngineHost';
+import {
+    findTransients,
+    findZeroCrossing,
+    measurePeaks,
+    type PeakRange,
+    type Peaks,
+    type Transient,
+} from '@engine/jobs/analysisJobs';
+
+const MAX_OVERVIEW_BUCKET_COUNT = 2 ** 14;
+/** About 44 s at 48 kHz. A power of two, so that every page holds whole buckets. */
+const OVERVIEW_PAGE_FRAMES = 2 ** 21;
+
+export async function readPeaks(
+    hash: string,
+    range: PeakRange,
+    options?: JobOptions,
+): Promise<Peaks> {
+    return measurePeaks(getServices().engineHost, await resolveAudioUri(hash), range, options);
+}
+
+export async function readTransients(hash: string, options?: JobOptions): Promise<Transient[]> {
+    return findTransients(getServices().engineHost, await resolveAudioUri(hash), options);
+}
+
+export async function readZeroCrossing(
+    hash: string,
+    frame: number,
+    maxDistanceFrames: number,
+): Promise<number> {
+    const uri = await resolveAudioUri(hash);
+    return findZeroCrossing(getServices().engineHost, uri, frame, maxDistanceFrames);
+}
+
+/** One part of the coarse peaks of a whole file. The next page starts at this one's endFrame. */
+export function readOverviewPage(
+    { hash, frames }: Pick<Sound, 'hash' | 'frames'>,
+    startFrame: number,
+    options?: JobOptions,
+): Promise<Peaks> {
+    const exponent = Math.max(0, Math.ceil(Math.log2(frames / MAX_OVERVIEW_BUCKET_COUNT)));
+    const endFrame = Math.min(frames, startFrame + OVERVIEW_PAGE_FRAMES);
+    return readPeaks(hash, { startFrame, endFrame, framesPerBucket: 2 ** exponent }, options);
+}
+
+export function joinOverviewPages(pages: Peaks[]): Peaks {
+    const values = new Float32Array(pages.reduce((count, page) => count + page.values.length, 0));
+    for (const page of pages) values.set(page.values, (2 * page.startFrame) / page.framesPerBucket);
+    return { ...pages[pages.length - 1], startFrame: 0, values };
+}
+
+function getLargestMagnitude(values: Float32Array): number {
+    return values.reduce((peak, value) => Math.max(peak, Math.abs(value)), 0);
+}
+
+/** The exact linear peak of a range, from a scan of all of it. */
+export async function readPeak(
+    hash: string,
+    { startFrame, endFrame }: FrameRange,
+    options?: JobOptions,
+): Promise<number> {
+    const range = { startFrame, endFrame, framesPerBucket: endFrame - startFrame };
+    return getLargestMagnitude((await readPeaks(hash, range, options)).values);
+}
+
+/** As readPeak(), but scans at most the two buckets of a complete overview that the range cuts. */
+export async function readPeakWithOverview(
+    hash: string,
+    range: FrameRange,
+    { values, framesPerBucket }: Peaks,
+    options?: JobOptions,
+): Promise<number> {
+    const getOverviewPeak = (startIndex: number, endIndex: number) =>
+        getLargestMagnitude(values.subarray(2 * startIndex, 2 * endIndex));
+    const firstIndex = Math.floor(range.startFrame / framesPerBucket);
+    const lastIndex = Math.floor((range.endFrame - 1) / framesPerBucket);
+    let peak = getOverviewPeak(firstIndex + 1, lastIndex);
+    for (const index of new Set([firstIndex, lastIndex])) {
+        if (getOverviewPeak(index, index + 1) <= peak) continue;
+        const startFrame = Math.max(range.startFrame, index * framesPerBucket);
+        const endFrame = Math.min(range.endFrame, (index + 1) * framesPerBucket);
+        peak = Math.max(peak, await readPeak(hash, { startFrame, endFrame }, options));
+    }
+    return peak;
+}
