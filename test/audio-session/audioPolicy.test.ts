@@ -168,10 +168,10 @@ describe('route changes', () => {
         expect(phone).toMatchObject({ isPlaying: false, isOutputRunning: true });
     });
 
-    it.each([
+    it.each<[BackgroundRecording, BackgroundRecording]>([
         ['microphone', 'none'],
         ['session', 'session'],
-    ] as const)('turns a %s recording into %s when headphones leave', async (before, expected) => {
+    ])('turns a %s recording into %s when headphones leave', async (before, expected) => {
         const { phone, setRecording, emitEvents } = await startPolicy();
         await setRecording(before);
         await emitEvents('headphonesDisconnected');
