@@ -19,6 +19,8 @@ const MAX_SONG_TAIL_SECONDS = 60;
 const LOOP_WARM_UP_SECONDS = 16;
 /** -0.1 dBFS. */
 const MAX_STEM_PEAK = 0.988;
+/** -120 dBFS: above the rounding residue that an open filter leaves in its stem. */
+const MIN_STEM_PEAK = 1e-6;
 /** The share of the progress bar that is left for a second pass over stems that clipped. */
 const SECOND_PASS_SHARE = 0.2;
 
@@ -37,7 +39,7 @@ export interface RenderRequest {
 }
 
 export interface StemFile {
-    /** A pad's dry signal, or an effect slot's return. */
+    /** A pad's whole post-fader signal, or what an effect slot changes. */
     kind: 'pad' | 'send';
     index: number;
     uri: FileUri;
@@ -98,7 +100,11 @@ export async function renderStems<Stem extends StemFile>(
     const highestPeak = Math.max(...peaks);
     const gain = highestPeak > 1 ? MAX_STEM_PEAK / highestPeak : 1;
     if (gain < 1) await renderPass(gain, 1 - SECOND_PASS_SHARE, SECOND_PASS_SHARE);
-    return { frames, gain, audibleStems: sortedStems.filter((_, index) => peaks[index] > 0) };
+    return {
+        frames,
+        gain,
+        audibleStems: sortedStems.filter((_, index) => peaks[index] > MIN_STEM_PEAK),
+    };
 }
 
 async function runRenderJob(
