@@ -15,7 +15,7 @@ export const CORE_FLAGS = [
     `-I${CORE_DIRECTORY}`,
 ];
 
-const COMPILER = 'clang++-19';
+export const COMPILER = 'clang++-19';
 const OBJECT_DIRECTORY = 'build/objects';
 
 export function listCppSources(directory: string): string[] {
