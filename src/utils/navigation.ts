@@ -5,3 +5,8 @@ export function navigateBack(): void {
     if (router.canGoBack()) router.back();
     else router.replace('/');
 }
+
+/** Closes every sheet and pushed screen. */
+export function returnToTabs(): void {
+    if (router.canDismiss()) router.dismissAll();
+}

@@ -1,10 +1,16 @@
 import { EmptyState } from '@/components/ui/EmptyState';
 import { useTheme } from '@/hooks/useTheme';
-import type { ErrorBoundaryProps } from 'expo-router';
+import { returnToTabs } from '@/utils/navigation';
+import { type ErrorBoundaryProps, router, usePathname } from 'expo-router';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
-/** The scene lives in a store outside React, so rendering again loses nothing. */
-export function CrashScreen({ retry }: ErrorBoundaryProps) {
+function returnToPads(): void {
+    returnToTabs();
+    router.navigate('/');
+}
+
+/** The scene lives in a store outside React, so unmounting a screen loses nothing. */
+function CrashMessage(action: { label: string; onPress: () => void }) {
     const { tw } = useTheme();
     return (
         <GestureHandlerRootView role="alert" style={tw`flex-1 bg-ground`}>
@@ -12,8 +18,19 @@ export function CrashScreen({ retry }: ErrorBoundaryProps) {
                 icon="alert-circle-outline"
                 title="This screen stopped working"
                 message="Your scene and its edits are still here."
-                action={{ label: 'Back to the pads', onPress: () => void retry() }}
+                action={action}
             />
         </GestureHandlerRootView>
     );
+}
+
+/** For a crash that navigation cannot leave: of a layout, or of the pads themselves. */
+export function RetryScreen({ retry }: ErrorBoundaryProps) {
+    return <CrashMessage label="Try again" onPress={() => void retry()} />;
+}
+
+/** Replaces one route. The transport, the other tabs and the exit prompt stay mounted. */
+export function CrashScreen(props: ErrorBoundaryProps) {
+    if (usePathname() === '/') return <RetryScreen {...props} />;
+    return <CrashMessage label="Back to the pads" onPress={returnToPads} />;
 }

@@ -13,11 +13,11 @@ import { stopPreview } from '@/stores/previewStore';
 import { useScene } from '@/stores/sceneStore';
 import { useSelectedPadIndex } from '@/stores/selectionStore';
 import { getErrorMessage } from '@/utils/errors';
-import { navigateBack } from '@/utils/navigation';
+import { navigateBack, returnToTabs } from '@/utils/navigation';
 import { useEffect } from 'react';
 import { FlatList, View } from 'react-native';
 import { ImportItemView } from './ImportItemView';
-import { assignToSelectedPad, pickAndImportWavs, returnToTabs } from './libraryActions';
+import { assignToSelectedPad, pickAndImportWavs } from './libraryActions';
 
 async function finishImport(assignSounds?: (sounds: Sound[]) => Promise<boolean>): Promise<void> {
     try {

@@ -20,10 +20,6 @@ export async function pickAndImportWavs(): Promise<void> {
     openImportSheet(files, 'imported');
 }
 
-export function returnToTabs(): void {
-    if (router.canDismiss()) router.dismissAll();
-}
-
 export function assignToSelectedPad(sound: Sound): Promise<boolean> {
     stopPreview();
     return assignSoundToPad(getSelectedPadIndex(), sound);
