@@ -1,5 +1,6 @@
 import { useTheme } from '@/hooks/useTheme';
 import { dismissNotice, useCurrentNotice } from '@/stores/noticeStore';
+import { useSegments } from 'expo-router';
 import { useEffect } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -11,13 +12,15 @@ import { WindowOverlay } from './WindowOverlay';
 
 const SHORT_DURATION_MS = 4000;
 const LONG_DURATION_MS = 8000;
-/** Clears the tab bar. */
-const BOTTOM_OFFSET = 60;
+/** Clears the tab bar or a header. */
+const EDGE_OFFSET = 60;
 
 export function NoticeHost() {
     const { tw, colors } = useTheme();
     const insets = useSafeAreaInsets();
     const notice = useCurrentNotice();
+    // Touches pass through a notice, and other routes have their main button at the bottom.
+    const edge = useSegments()[0] === '(tabs)' ? 'bottom' : 'top';
 
     useEffect(() => {
         if (!notice) return;
@@ -35,17 +38,17 @@ export function NoticeHost() {
                 style={[
                     tw`absolute inset-x-3 items-center`,
                     pointerStyles.childrenOnly,
-                    { bottom: insets.bottom + BOTTOM_OFFSET },
+                    { [edge]: insets[edge] + EDGE_OFFSET },
                 ]}>
                 <View
                     role="alert"
                     style={[
-                        tw`max-w-full flex-row items-center rounded-2xl border border-line bg-raised`,
+                        tw`w-full max-w-120 flex-row items-center rounded-2xl border border-line bg-raised`,
                         pointerStyles.childrenOnly,
                     ]}>
                     <View
                         style={[
-                            tw`max-w-120 shrink flex-row items-center gap-2 px-4 py-2.5`,
+                            tw`flex-1 flex-row items-center gap-2 px-4 py-2.5`,
                             pointerStyles.none,
                         ]}>
                         {isError && (
