@@ -20,11 +20,13 @@ import {
 import { runSceneAction } from './sceneFailures';
 import { confirmLeavingScene } from './sceneSaving';
 import { amendSceneHistory, getScene, replaceScene } from './sceneStore';
+import { selectPad } from './selectionStore';
 
 type SceneReference = Pick<Scene, 'id' | 'name'>;
 
 async function switchScene(scene: Scene): Promise<void> {
     replaceScene(scene);
+    selectPad(0);
     await syncDraft();
 }
 
