@@ -8,6 +8,7 @@ import {
     listColumnLines,
     listColumns,
     listEnvelopePoints,
+    listSampleDots,
     listSampleLines,
 } from './waveformGeometry';
 
@@ -37,9 +38,7 @@ export default function WaveformCanvas(props: WaveformCanvasProps) {
             : listSampleLines(columns.get()),
     );
     const dots = useDerivedValue(() =>
-        getFramesPerPoint(axis) * MIN_DOT_SPACING < 1
-            ? columns.get().flatMap(({ top, bottom }) => [top, bottom])
-            : [],
+        getFramesPerPoint(axis) * MIN_DOT_SPACING < 1 ? listSampleDots(columns.get()) : [],
     );
     const envelopePoints = useDerivedValue(() => listEnvelopePoints(axis, height, envelope));
 

@@ -6,7 +6,7 @@ import type { Sample } from '@/music/sample';
 import { removeMarker } from '@/music/slices';
 import { type Boundary, editSample, finishBoundaryMove, moveBoundary } from '@/stores/editorStore';
 import { addMarkerAtFrame, auditionFromFrame } from '@/stores/slicerActions';
-import { Gesture, PointerType } from 'react-native-gesture-handler';
+import { Gesture, PointerType, type TouchData } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import type { EditedPadProps } from './editedPad';
@@ -15,8 +15,8 @@ import {
     convertXToFrame,
     type FrameAxis,
     getFramesPerPoint,
+    moveViewport,
     panViewport,
-    zoomViewport,
 } from './viewport';
 
 // Distances are in points.
@@ -51,6 +51,13 @@ function findNearestGrip(
     return getDistance(nearest) <= maxDistance ? nearest : null;
 }
 
+/** Gesture.Pinch would drop the first part of the movement, and the audio would slip. */
+function measurePinch([first, second]: TouchData[]) {
+    'worklet';
+    const span = Math.max(1, Math.hypot(first.x - second.x, first.y - second.y));
+    return { centerX: (first.x + second.x) / 2, span };
+}
+
 /**
  * One finger drags the nearest boundary, or else pans; two fingers pan and zoom. A tap plays, and
  * a hold adds or removes a marker.
@@ -66,7 +73,8 @@ export function useWaveformGesture(
     const handleGrips = [grips[0], grips[grips.length - 1]];
     /** `offsetX` is from the finger to the boundary, so that the boundary doesn't jump. */
     const drag = useSharedValue<{ boundary: Boundary; offsetX: number } | null>(null);
-    const pinchCenterX = useSharedValue(0);
+    /** The audio between two fingers, which stays between them. */
+    const pinch = useSharedValue<{ centerFrame: number; frameCount: number } | null>(null);
 
     const reportDrag = (boundary: Boundary, frame: number, snapFrames: number) =>
         moveBoundary({ padIndex, boundary, snapFrames, gestureId: getGestureId() }, frame);
@@ -86,6 +94,7 @@ export function useWaveformGesture(
         .averageTouches(true)
         .blocksExternalGesture(...swipeGestures)
         .onBegin(({ x, y }) => {
+            pinch.set(null);
             // At the height of its knob, a handle wins over the markers that crowd it.
             const isAtKnobHeight = Math.abs(y - height / 2) <= GRAB_DISTANCE;
             const grip =
@@ -95,13 +104,32 @@ export function useWaveformGesture(
                 grip && { boundary: grip.boundary, offsetX: convertFrameToX(axis, grip.frame) - x },
             );
         })
+        .onTouchesDown(({ allTouches }) => {
+            if (allTouches.length !== 2) return;
+            const { centerX, span } = measurePinch(allTouches);
+            pinch.set({
+                centerFrame: convertXToFrame(axis, centerX),
+                frameCount: span * getFramesPerPoint(axis),
+            });
+        })
+        .onTouchesMove(({ allTouches }) => {
+            const held = pinch.get();
+            if (!held || allTouches.length !== 2) return;
+            const { centerX, span } = measurePinch(allTouches);
+            moveViewport(
+                axis,
+                (span * getFramesPerPoint(axis)) / held.frameCount,
+                held.centerFrame,
+                centerX,
+            );
+        })
         .onStart(({ numberOfPointers }) => {
             if (numberOfPointers > 1) drag.set(null);
         })
         .onChange(({ x, changeX, numberOfPointers }) => {
             const current = drag.get();
-            if (!current) return panViewport(axis, changeX);
             if (numberOfPointers > 1) return;
+            if (!current) return panViewport(axis, changeX);
             const frame = convertXToFrame(axis, x + current.offsetX);
             scheduleOnRN(
                 reportDrag,
@@ -115,22 +143,16 @@ export function useWaveformGesture(
             if (current)
                 scheduleOnRN(finishDrag, current.boundary, SNAP_DISTANCE * getFramesPerPoint(axis));
         });
-    // The event's own focalX is relative to the view on phones, but to the page in a browser.
-    const pinch = Gesture.Pinch()
-        .onTouchesMove(({ allTouches }) =>
-            pinchCenterX.set(allTouches.reduce((sum, { x }) => sum + x, 0) / allTouches.length),
-        )
-        .onChange(({ scaleChange }) => zoomViewport(axis, scaleChange, pinchCenterX.get()));
     const longPress = Gesture.LongPress()
         .minDuration(LONG_PRESS_MS)
         .onStart(({ x, pointerType }) => {
-            if (pointerType === PointerType.KEY) return;
+            if (pointerType === PointerType.KEY || pinch.get()) return;
             const grip = findNearestGrip(axis, grips, x, MARKER_REMOVAL_DISTANCE);
             scheduleOnRN(toggleMarker, grip && grip.boundary, convertXToFrame(axis, x));
         });
     const tap = Gesture.Tap().onStart(({ x, pointerType }) => {
-        if (pointerType === PointerType.KEY) return;
+        if (pointerType === PointerType.KEY || pinch.get()) return;
         scheduleOnRN(auditionFromFrame, padIndex, convertXToFrame(axis, x));
     });
-    return Gesture.Race(Gesture.Simultaneous(pan, pinch), longPress, tap);
+    return Gesture.Race(pan, longPress, tap);
 }

@@ -111,6 +111,11 @@ export function listSampleLines(columns: Column[]): Point[] {
         ]);
 }
 
+export function listSampleDots(columns: Column[]): Point[] {
+    'worklet';
+    return columns.flatMap(({ top, bottom }) => [top, bottom]);
+}
+
 /** The engine's curve: a linear rise, then a quadratic fall. */
 export function listEnvelopePoints(axis: FrameAxis, height: number, shape: EnvelopeShape): Point[] {
     'worklet';
