@@ -1,40 +1,19 @@
 import type { Page } from '@playwright/test';
-import { mkdirSync, writeFileSync } from 'node:fs';
-import path from 'node:path';
 import { measurePeak, measureToneAmplitude } from '../test/support/analysis';
-import { createSignal, encodeWav } from '../test/support/signals';
 import { createTestScene } from '../test/support/testScenes';
 import type { AppDriver } from './support/AppDriver';
 import type { CapturedAudio } from './support/AudioCapture';
-import { getLaunchOptions } from './support/chromium';
 import { expect, test } from './support/fixtures';
+import { installToneMicrophone, TONES_HZ } from './support/microphone';
 import { listStoredFiles, openSceneFile, startAsFullEdition } from './support/scenes';
 import { readStoredWav } from './support/storedWav';
 
 declare const microphoneTracks: MediaStreamTrack[];
 
-const MICROPHONE_PATH = path.resolve('build/microphone.wav');
-/** The microphone hears one of these each second, so a tone tells when it was recorded. */
-const TONES_HZ = Array.from({ length: 60 }, (_, index) => 300 + 60 * index);
 /** Two bars last 2 s. */
 const EMPTY_SCENE = createTestScene([], { bpm: 240 });
 
-test.use({
-    permissions: ['microphone'],
-    launchOptions: getLaunchOptions([
-        '--use-fake-device-for-media-stream',
-        `--use-file-for-fake-audio-capture=${MICROPHONE_PATH}`,
-    ]),
-});
-
-test.beforeAll(() => {
-    const tones = createSignal(
-        TONES_HZ.length,
-        (time) => 0.3 * Math.sin(2 * Math.PI * TONES_HZ[Math.floor(time)] * time),
-    );
-    mkdirSync(path.dirname(MICROPHONE_PATH), { recursive: true });
-    writeFileSync(MICROPHONE_PATH, encodeWav([tones], { bitDepth: 16 }));
-});
+installToneMicrophone();
 
 function listTones({ left, sampleRate }: CapturedAudio): number[] {
     const windowFrames = sampleRate / 20;

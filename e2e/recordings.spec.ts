@@ -1,4 +1,3 @@
-import { readFileSync } from 'node:fs';
 import { findOnsetFrames, measureLargestDifference, measurePeak } from '../test/support/analysis';
 import { decodeWav24 } from '../test/support/decodeWav24';
 import type { AppDriver } from './support/AppDriver';
@@ -21,13 +20,8 @@ async function recordSession(app: AppDriver, seconds = 0.6) {
 }
 
 async function downloadWav(app: AppDriver, buttonName: string) {
-    const pendingDownload = app.page.waitForEvent('download');
-    await app.tap(buttonName);
-    const download = await pendingDownload;
-    return {
-        name: download.suggestedFilename(),
-        ...decodeWav24(readFileSync(await download.path())),
-    };
+    const { name, buffer } = await app.downloadFile(buttonName);
+    return { name, ...decodeWav24(buffer) };
 }
 
 function cutFromOnset(samples: Float32Array, frameCount: number): Float32Array {

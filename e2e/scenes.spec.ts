@@ -32,11 +32,8 @@ test('a scene survives save, restart, export and import on a clean profile', asy
     await expect(page).toHaveURL('/');
 
     await app.open();
-    const download = page.waitForEvent('download');
     await app.tap('Scene menu');
-    await app.tap('Export scene');
-    const name = (await download).suggestedFilename();
-    const buffer = readFileSync(await (await download).path());
+    const { name, buffer } = await app.downloadFile('Export scene');
     expect(name).toBe('Été live.beatslate');
     const identity = {
         id: expect.any(String),

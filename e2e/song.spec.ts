@@ -1,4 +1,3 @@
-import { readFile } from 'node:fs/promises';
 import { findOnsetFrames, measureLargestDifference, measurePeak } from '../test/support/analysis';
 import { decodeStereoWav, readZip, sumSignals } from '../test/support/exportedFiles';
 import { createSine, encodeWav } from '../test/support/signals';
@@ -6,10 +5,6 @@ import type { AppDriver } from './support/AppDriver';
 import { expect, test } from './support/fixtures';
 import { getSlider } from './support/mixing';
 import { listStoredFiles, startAsFullEdition } from './support/scenes';
-
-async function tapInOrder(app: AppDriver, ...names: (string | RegExp)[]) {
-    for (const name of names) await app.tap(name);
-}
 
 async function importTone(app: AppDriver, padNumber: number, name: string, frequency: number) {
     const buffer = encodeWav([createSine({ frequency, seconds: 0.05, amplitude: 0.3 })]);
@@ -20,13 +15,6 @@ async function importTone(app: AppDriver, padNumber: number, name: string, frequ
     await app.waitForSounds();
 }
 
-async function downloadExport(app: AppDriver, buttonName: string | RegExp) {
-    const download = app.page.waitForEvent('download', { timeout: 90_000 });
-    await app.tap(buttonName);
-    const file = await download;
-    return { name: file.suggestedFilename(), bytes: await readFile(await file.path()) };
-}
-
 test('an empty scene becomes stems through Capture, Resample and three sections', async ({
     app,
     page,
@@ -34,7 +22,7 @@ test('an empty scene becomes stems through Capture, Resample and three sections'
     test.slow();
     await startAsFullEdition(page);
     await app.open();
-    await tapInOrder(app, 'Scene menu', 'New');
+    await app.tapInOrder('Scene menu', 'New');
     await app.expectPadState(1, 'empty');
     await importTone(app, 1, 'Low', 200);
     await importTone(app, 2, 'High', 2000);
@@ -46,18 +34,18 @@ test('an empty scene becomes stems through Capture, Resample and three sections'
     }
     await app.audio.stop();
     await app.tap('Capture');
-    await tapInOrder(app, 'Scene menu', 'Resample', 'Resample to pad 3');
+    await app.tapInOrder('Scene menu', 'Resample', 'Resample to pad 3');
     await expect(app.getPad(3)).toHaveAccessibleName('Pad 3, Resample 1, Loop, stopped');
 
     // Intro is Low alone, Verse is Low and High, and Chorus is only the resampled loop.
-    await tapInOrder(app, 'Scene menu', 'Song', 'New section', 'New section', 'New section');
-    await tapInOrder(app, 'Edit section 1', 'High', 'Close');
-    await tapInOrder(app, 'Edit section 3', 'Low', 'High', 'Resample 1', 'Close');
-    await tapInOrder(app, ...['Intro', 'Verse', 'Chorus'].map((name) => `Add ${name} to the song`));
+    await app.tapInOrder('Scene menu', 'Song', 'New section', 'New section', 'New section');
+    await app.tapInOrder('Edit section 1', 'High', 'Close');
+    await app.tapInOrder('Edit section 3', 'Low', 'High', 'Resample 1', 'Close');
+    await app.tapInOrder(...['Intro', 'Verse', 'Chorus'].map((name) => `Add ${name} to the song`));
     await app.tap('Export audio');
-    const mix = decodeStereoWav((await downloadExport(app, 'Export WAV')).bytes).left;
-    await tapInOrder(app, 'Export audio', /^Stems/);
-    const files = readZip((await downloadExport(app, 'Export stems')).bytes);
+    const mix = decodeStereoWav((await app.downloadFile('Export WAV')).buffer).left;
+    await app.tapInOrder('Export audio', /^Stems/);
+    const files = readZip((await app.downloadFile('Export stems')).buffer);
 
     expect([...files.keys()]).toEqual(['01 Low.wav', '02 High.wav', '03 Resample 1.wav']);
     const stems = [...files.values()].map((file) => decodeStereoWav(file).left);
@@ -87,11 +75,11 @@ test('a tapped section takes over without becoming an edit', async ({ app }) => 
 
 test('the song plays its sections in the edited order and then stops', async ({ app }) => {
     await app.open();
-    await tapInOrder(app, 'Scene menu', 'New');
+    await app.tapInOrder('Scene menu', 'New');
     await app.expectPadState(1, 'empty');
-    await tapInOrder(app, 'Scene menu', 'Song', 'New section', 'New section');
-    await tapInOrder(app, 'Add Intro to the song', 'Add Verse to the song');
-    await tapInOrder(app, 'Options for part 2', 'Move up');
+    await app.tapInOrder('Scene menu', 'Song', 'New section', 'New section');
+    await app.tapInOrder('Add Intro to the song', 'Add Verse to the song');
+    await app.tapInOrder('Options for part 2', 'Move up');
     for (const part of [1, 2]) await getSlider(app, `part ${part} length`).press('PageDown');
 
     await app.tap('Play song');
@@ -106,12 +94,12 @@ test('in the demo an export writes nothing until the full version is bought', as
 }) => {
     await app.open('/export');
     const storedFiles = await listStoredFiles(page);
-    await tapInOrder(app, 'Loop', 'Export WAV');
+    await app.tapInOrder('Loop', 'Export WAV');
     await expect(page).toHaveURL('/upgrade');
     expect(await listStoredFiles(page)).toEqual(storedFiles);
 
-    const { name, bytes } = await downloadExport(app, /^Buy/);
-    const { left, bpm } = decodeStereoWav(bytes);
+    const { name, buffer } = await app.downloadFile(/^Buy/);
+    const { left, bpm } = decodeStereoWav(buffer);
     expect([name, left.length, bpm]).toEqual(['Afterglow 120 BPM.wav', 4 * 96_000, 120]);
     expect(measurePeak(left)).toBeGreaterThan(0.1);
 });

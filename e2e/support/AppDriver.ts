@@ -1,4 +1,5 @@
 import { expect, type Locator, type Page } from '@playwright/test';
+import { readFile } from 'node:fs/promises';
 import { AudioCapture } from './AudioCapture';
 import { Touchscreen } from './Touchscreen';
 
@@ -46,12 +47,27 @@ export class AppDriver {
         await this.touch.tap(locators.reduce((union, locator) => union.or(locator)).last());
     }
 
+    async tapInOrder(...names: (string | RegExp)[]): Promise<void> {
+        for (const name of names) await this.tap(name);
+    }
+
     async tapPads(...padNumbers: number[]): Promise<void> {
         await this.touch.tap(...padNumbers.map((padNumber) => this.getPad(padNumber)));
     }
 
     async expectPadState(padNumber: number, state: string): Promise<void> {
         await expect(this.getPad(padNumber)).toHaveAccessibleName(new RegExp(`, ${state}$`));
+    }
+
+    /** Taps a button that exports or shares, which in a browser downloads the file. */
+    async downloadFile(buttonName: string | RegExp): Promise<TestFile> {
+        const pendingDownload = this.page.waitForEvent('download', { timeout: 90_000 });
+        await this.tap(buttonName);
+        const download = await pendingDownload;
+        return {
+            name: download.suggestedFilename(),
+            buffer: await readFile(await download.path()),
+        };
     }
 
     /** Taps a button that opens the file picker and answers the picker. */

@@ -1,11 +1,16 @@
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 import path from 'node:path';
+import { measurePeak } from '../../test/support/analysis';
+
+/** −80 dBFS. */
+const SILENCE_PEAK = 1e-4;
 
 declare const audioTap: {
     isCapturing: boolean;
     chunks: Float32Array<ArrayBuffer>[];
     frameCount: number;
     sampleRate: number;
+    peak: number;
 };
 
 export interface CapturedAudio {
@@ -22,6 +27,11 @@ export class AudioCapture {
     static async attach(page: Page): Promise<AudioCapture> {
         await page.addInitScript({ path: path.join(__dirname, 'audioTap.js') });
         return new AudioCapture(page);
+    }
+
+    /** The peak of all output since the page loaded. One NaN sample makes it NaN. */
+    getOverallPeak(): Promise<number> {
+        return this.page.evaluate(() => audioTap.peak);
     }
 
     /** Starts an empty capture. */
@@ -67,5 +77,18 @@ export class AudioCapture {
         await action?.();
         await this.waitForSeconds(seconds);
         return this.stop();
+    }
+
+    async waitForSilence(): Promise<void> {
+        await expect
+            .poll(async () => measurePeak((await this.record(0.3)).left))
+            .toBeLessThan(SILENCE_PEAK);
+    }
+
+    /** Waits for a peak above −20 dBFS. */
+    async waitForSound(): Promise<void> {
+        await expect
+            .poll(async () => measurePeak((await this.record(0.6)).left))
+            .toBeGreaterThan(0.1);
     }
 }

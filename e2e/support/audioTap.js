@@ -19,7 +19,7 @@
             }
         });`;
 
-    const audioTap = { isCapturing: false, chunks: [], frameCount: 0, sampleRate: 0 };
+    const audioTap = { isCapturing: false, chunks: [], frameCount: 0, sampleRate: 0, peak: 0 };
     window.audioTap = audioTap;
 
     const connectNode = AudioNode.prototype.connect;
@@ -30,6 +30,9 @@
         await context.audioWorklet.addModule(URL.createObjectURL(source));
         const tapNode = new AudioWorkletNode(context, 'audio-tap', { numberOfOutputs: 0 });
         tapNode.port.onmessage = ({ data: interleavedChunk }) => {
+            for (const value of interleavedChunk) {
+                audioTap.peak = Math.max(audioTap.peak, Math.abs(value));
+            }
             if (!audioTap.isCapturing) return;
             audioTap.chunks.push(interleavedChunk);
             audioTap.frameCount += interleavedChunk.length / 2;

@@ -3,6 +3,8 @@ import { AppDriver } from './AppDriver';
 
 /** React's development build logs this for the SVG group inside the progress ring's library. */
 const SVG_LIBRARY_WARNING = /Invalid DOM property.*transform-origin/;
+/** Chromium logs these on a machine without a GPU. */
+const SOFTWARE_WEBGL_WARNING = /GL Driver Message|fallback to software WebGL/;
 
 interface Fixtures {
     app: AppDriver;
@@ -10,7 +12,7 @@ interface Fixtures {
     expectedConsoleErrors: RegExp | null;
 }
 
-/** Every test that uses `app` also asserts that the page throws and logs no error. */
+/** Every test that uses `app` also asserts that the page throws nothing and logs no error or warning. */
 export const test = baseTest.extend<Fixtures>({
     expectedConsoleErrors: [null, { option: true }],
     app: async ({ page, expectedConsoleErrors }, runTest) => {
@@ -18,7 +20,12 @@ export const test = baseTest.extend<Fixtures>({
         page.on('pageerror', (error) => errors.push(error.stack ?? error.message));
         page.on('console', (message) => {
             const text = message.text();
-            if (message.type() === 'error' && !SVG_LIBRARY_WARNING.test(text)) errors.push(text);
+            if (SVG_LIBRARY_WARNING.test(text) || SOFTWARE_WEBGL_WARNING.test(text)) return;
+            // The libraries' development builds warn of their own deprecations.
+            const isOptimised = !message.location().url.includes('dev=true');
+            if (message.type() === 'error' || (message.type() === 'warning' && isOptimised)) {
+                errors.push(text);
+            }
         });
         await runTest(await AppDriver.attach(page));
         expect(errors.filter((text) => !expectedConsoleErrors?.test(text))).toEqual([]);
