@@ -160,6 +160,29 @@ describe('a loop', () => {
         expect(findClickFrames(wav.left)).toEqual([stepFrame + BEAT + 100 - frameCount, stepFrame]);
     });
 
+    test('holds the tail of a note that lasts several passes', async () => {
+        const sample = createTestSample(createClicks(6, [0, 2 * BAR + BEAT + 100]));
+        const scene = createTestScene([{ sample, patterns: createTestPatterns({ steps: [14] }) }]);
+        const wav = await exportMix(scene, ONE_BAR_LOOP);
+        expect(findClickFrames(wav.left)).toEqual([2 * STEP + 100, 14 * STEP]);
+    });
+
+    test('holds the echoes that endless playing would build up', async () => {
+        const scene = createTestScene([
+            { ...createClickTrack({ steps: [14] }), sends: [1, 0, 0, 0] },
+        ]);
+        const delay: Effect = { type: 'delay', x: 0.85, y: 0.6 };
+        const echoing: Scene = {
+            ...scene,
+            effectSlots: [[delay, NO_EFFECT], ...scene.effectSlots.slice(1)],
+        };
+        const { left: expected } = await exportMix(echoing, { kind: 'bars', bars: 10 });
+        const { left } = await exportMix(echoing, ONE_BAR_LOOP);
+        expect(measureLargestDifference(left, expected.subarray(-BAR))).toBeLessThan(
+            CLICK_LEVEL / 1000,
+        );
+    });
+
     test('holds the first bar of a pattern of another length, and its outcomes of chance', async () => {
         const steps = [0, 1].map((index) => createStep(index, { chancePercent: 50 }));
         const scene = createTestScene([createClickTrack({ length: 3, steps })]);

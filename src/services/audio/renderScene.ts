@@ -7,6 +7,7 @@ import { PAD_INDEXES } from '@/music/padMask';
 import { listSceneHashes, type Scene } from '@/music/scene';
 import { createActivePadsCommand, createSceneCommands } from '@/music/sceneCommands';
 import { countSongBars } from '@/music/song';
+import { estimateTailSeconds } from '@/music/tails';
 import type { FileUri, JobOptions } from '@engine/EngineHost';
 import { type JobHost, runJob } from '@engine/jobs/runJob';
 import { type Command, encodeCommands } from '@engine/protocol/commands';
@@ -15,8 +16,8 @@ import { PAD_COUNT } from '@engine/protocol/limits';
 
 const SAMPLE_RATE = FILE_LIMITS.RECORDING_SAMPLE_RATE;
 const MAX_SONG_TAIL_SECONDS = 60;
-/** A loop plays at least this long before the pass that is kept, which thus holds earlier tails. */
-const LOOP_WARM_UP_SECONDS = 16;
+/** Passes before the one that is kept give it their tails, up to this length. */
+const MAX_LOOP_TAIL_SECONDS = 16;
 /** -0.1 dBFS. */
 const MAX_STEM_PEAK = 0.988;
 /** -120 dBFS: above the rounding residue that an open filter leaves in its stem. */
@@ -156,7 +157,8 @@ function planRender(scene: Scene, range: RenderRange): RenderPlan {
 /** Plays the same bars again and again, as a song of one section, and keeps a late pass. */
 function planLoop(scene: Scene, bars: number): RenderPlan {
     const frameCount = countFrames(bars, scene.bpm);
-    const warmUpPassCount = Math.ceil((LOOP_WARM_UP_SECONDS * SAMPLE_RATE) / frameCount);
+    const tailSeconds = Math.min(estimateTailSeconds(scene), MAX_LOOP_TAIL_SECONDS);
+    const warmUpPassCount = Math.max(Math.ceil((tailSeconds * SAMPLE_RATE) / frameCount), 1);
     const section = {
         name: '',
         activePadIndexes: scene.activePadIndexes,
