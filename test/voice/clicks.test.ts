@@ -4,7 +4,7 @@ import { measureLargestDifference, measureLargestJump, measurePeak } from '../su
 import { STOP } from '../support/scenePlayer';
 import { createSignal, createSine } from '../support/signals';
 import { createTestSample } from '../support/testScenes';
-import { createLoopSample, editSample, FADE_FRAMES, playSample } from './playSample';
+import { createOneBarLoop, editSample, FADE_FRAMES, playSample } from './playSample';
 
 const SINE = createSine({ frequency: 100, seconds: 2 });
 /** A frame at which SINE is at its peak. */
@@ -23,7 +23,7 @@ describe('a loop seam', () => {
         async (frequency, phase) => {
             const sine = createSine({ frequency, phase, seconds: 2, sampleRate: 44_100 });
             const { left } = await playSample(
-                createLoopSample(sine, { sampleRate: 44_100 }),
+                createOneBarLoop(sine, { sampleRate: 44_100 }),
                 288_000,
                 { bpm: 127 },
             );
@@ -42,14 +42,14 @@ describe('a loop seam', () => {
         ['is tuned up and ends early', SINE.subarray(0, 96_000 - 360), { tuneSemis: 1 }],
         ['has an attack', SINE.subarray(0, 96_000 - 360), { attackMs: 20 }],
     ])('does not click when the loop %s', async (_, audio, changes) => {
-        const { left } = await playSample(createLoopSample(audio, changes), 100_000, { bpm: 127 });
+        const { left } = await playSample(createOneBarLoop(audio, changes), 100_000, { bpm: 127 });
         expect(measurePeak(left.subarray(95_000))).toBeGreaterThan(0.45);
         expect(measureLargestJump(left)).toBeLessThan(MAX_JUMP);
     });
 
     test('keeps a transient on the first frame', async () => {
         const pulse = createSignal(2, (_, frame) => (frame < 100 ? 0.5 : 0));
-        const { left } = await playSample(createLoopSample(pulse), 97_000);
+        const { left } = await playSample(createOneBarLoop(pulse), 97_000);
         expect(measureLargestDifference(left.subarray(96_000), pulse)).toBe(0);
     });
 });
@@ -76,7 +76,7 @@ describe('a one-shot', () => {
 
 describe.each([
     ['one-shot', createTestSample(SINE, { sourceBpm: 120 })],
-    ['loop', createLoopSample(SINE)],
+    ['loop', createOneBarLoop(SINE)],
 ])('a sounding %s', (_, sample) => {
     test.each<Partial<Sample>>([
         { gainDb: -24 },

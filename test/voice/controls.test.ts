@@ -2,7 +2,7 @@ import { describe, expect, test } from '@jest/globals';
 import { measureFrequency, measureLargestDifference, measurePeak } from '../support/analysis';
 import { createSignal, createSine } from '../support/signals';
 import { createTestSample } from '../support/testScenes';
-import { createLoopSample, editSample, FADE_FRAMES, playSample } from './playSample';
+import { createOneBarLoop, editSample, FADE_FRAMES, playSample } from './playSample';
 
 /** Each value names its frame, and is exact at 24 bits. */
 const COUNTING_RAMP = createSignal(0.25, (_, frame) => frame / 2 ** 15);
@@ -163,7 +163,7 @@ describe('level', () => {
     });
 
     test('a loop repeats its decay on every pass', async () => {
-        const { left } = await playSample(createLoopSample(CONSTANT, { decayMs: 100 }), 105_600);
+        const { left } = await playSample(createOneBarLoop(CONSTANT, { decayMs: 100 }), 105_600);
         expect(left[96_000]).toBe(0.5);
         expect(measureLargestDifference(left.subarray(96_000), left)).toBe(0);
     });
@@ -177,7 +177,7 @@ describe('lanes', () => {
 
     test('the volume lane is interpolated over the loop and wraps', async () => {
         const envelopes = { volume: createLane(1, 0), pan: [] };
-        const { left } = await playSample(createLoopSample(CONSTANT, { envelopes }), 96_000, {
+        const { left } = await playSample(createOneBarLoop(CONSTANT, { envelopes }), 96_000, {
             bpm: 240,
         });
         const expected = createSignal(2, (time) => Math.abs((time % 1) - 0.5));
@@ -187,7 +187,7 @@ describe('lanes', () => {
     test('the pan lane adds to the pan and clamps', async () => {
         const envelopes = { volume: [], pan: createLane(-0.5, 1) };
         const { left, right } = await playSample(
-            createLoopSample(CONSTANT, { envelopes, pan: 0.5 }),
+            createOneBarLoop(CONSTANT, { envelopes, pan: 0.5 }),
             48_001,
         );
         expect([left[0], right[0]]).toEqual([0.5, 0.5]);

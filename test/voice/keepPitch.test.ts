@@ -9,7 +9,8 @@ import {
 } from '../support/analysis';
 import { createSignal, createSine } from '../support/signals';
 import { computeSpectrum } from '../support/spectrum';
-import { createLoopSample, playSample } from './playSample';
+import { createTestSample } from '../support/testScenes';
+import { createOneBarLoop, playSample } from './playSample';
 
 const BAR_FRAMES = 96_000;
 const STEP_FRAMES = BAR_FRAMES / 16;
@@ -37,13 +38,13 @@ describe.each([0.7, 0.85, 1.03, 1.2, 1.4])('at %f times the tempo', (ratio) => {
     const passFrames = Math.floor(BAR_FRAMES / ratio);
 
     test.each([41, 440, 5000])('a %i Hz tone keeps its pitch within 5 cents', async (frequency) => {
-        const sample = createLoopSample(createSine({ frequency, seconds: 2 }), KEEP_PITCH);
+        const sample = createOneBarLoop(createSine({ frequency, seconds: 2 }), KEEP_PITCH);
         const { left } = await playSample(sample, passFrames + 24_000, { bpm });
         expect(measureCents(measureFrequency(left), frequency)).toBeLessThan(5);
     });
 
     test('every note of a chord keeps its pitch within 5 cents', async () => {
-        const { left } = await playSample(createLoopSample(CHORD, KEEP_PITCH), 65_536, { bpm });
+        const { left } = await playSample(createOneBarLoop(CHORD, KEEP_PITCH), 65_536, { bpm });
         const { powers, binHz } = computeSpectrum(left);
         const errors = CHORD_HZ.map((hz) => {
             const band = powers.map((power, bin) =>
@@ -63,7 +64,7 @@ describe.each([0.7, 0.85, 1.03, 1.2, 1.4])('at %f times the tempo', (ratio) => {
 
     test('a held tone has no click and no dip, across the seam too', async () => {
         const sine = createSine({ frequency: 100, seconds: 2 });
-        const { left } = await playSample(createLoopSample(sine, KEEP_PITCH), passFrames + 24_000, {
+        const { left } = await playSample(createOneBarLoop(sine, KEEP_PITCH), passFrames + 24_000, {
             bpm,
         });
         const halfPeriodPeaks = Array.from({ length: Math.floor(left.length / 240) }, (_, index) =>
@@ -75,7 +76,7 @@ describe.each([0.7, 0.85, 1.03, 1.2, 1.4])('at %f times the tempo', (ratio) => {
 
     test('each drum hit sounds once, within 1 ms of the grid', async () => {
         const { left } = await playSample(
-            createLoopSample(DRUMS, KEEP_PITCH),
+            createOneBarLoop(DRUMS, KEEP_PITCH),
             2 * passFrames - 1000,
             { bpm },
         );
@@ -87,7 +88,7 @@ describe.each([0.7, 0.85, 1.03, 1.2, 1.4])('at %f times the tempo', (ratio) => {
     });
 
     test('the first 10 ms of each drum hit are unchanged', async () => {
-        const { left } = await playSample(createLoopSample(DRUMS, KEEP_PITCH), passFrames - 1000, {
+        const { left } = await playSample(createOneBarLoop(DRUMS, KEEP_PITCH), passFrames - 1000, {
             bpm,
         });
         const errors = findOnsetFrames(left, { threshold: 0.05 }).map((frame, index) =>
@@ -102,19 +103,46 @@ describe.each([0.7, 0.85, 1.03, 1.2, 1.4])('at %f times the tempo', (ratio) => {
 });
 
 test('at its own tempo the loop is unchanged', async () => {
-    const { left } = await playSample(createLoopSample(DRUMS, KEEP_PITCH), BAR_FRAMES);
+    const { left } = await playSample(createOneBarLoop(DRUMS, KEEP_PITCH), BAR_FRAMES);
     expect(measureLargestDifference(left, DRUMS)).toBeLessThan(1e-6);
 });
 
 test('tune transposes without changing the length', async () => {
-    const sample = createLoopSample(createSine({ seconds: 2 }), { ...KEEP_PITCH, tuneSemis: 12 });
+    const sample = createOneBarLoop(createSine({ seconds: 2 }), { ...KEEP_PITCH, tuneSemis: 12 });
     const { left } = await playSample(sample, BAR_FRAMES);
     expect(measureCents(measureFrequency(left.subarray(-24_000)), 880)).toBeLessThan(5);
 });
 
+test('a reversed 44.1 kHz tone stretches without a click', async () => {
+    const sine = createSine({ frequency: 100, seconds: 2, sampleRate: 44_100 });
+    const changes = {
+        ...KEEP_PITCH,
+        sampleRate: 44_100,
+        reversed: true,
+        endFrame: 88_199,
+        tuneCents: 10,
+    };
+    const { left } = await playSample(createOneBarLoop(sine, changes), 48_000, { bpm: 90 });
+    expect(measureCents(measureFrequency(left), 100)).toBeCloseTo(10, 0);
+    expect(measureLargestJump(left)).toBeLessThan(measureLargestJump(sine));
+});
+
+test('each channel keeps its own sound', async () => {
+    const channels = [300, 700].map((frequency) => createSine({ frequency, seconds: 2 }));
+    const sample = createTestSample(channels, {
+        kind: 'loop',
+        bars: 1,
+        sourceBpm: 120,
+        ...KEEP_PITCH,
+    });
+    const { left, right } = await playSample(sample, 48_000, { bpm: 90 });
+    expect(measureLargestDifference(left, channels[0])).toBeLessThan(0.02);
+    expect(measureLargestDifference(right, channels[1])).toBeLessThan(0.02);
+});
+
 test('the output is the same at any block size', async () => {
-    const sample = createLoopSample(
-        DRUMS.map((value, frame) => value + CHORD[frame]),
+    const sample = createOneBarLoop(
+        DRUMS.map((value, frame) => (frame < BAR_FRAMES / 2 ? value : 0) + CHORD[frame]),
         KEEP_PITCH,
     );
     const renderAt = async (blockSize: number) =>

@@ -1,8 +1,9 @@
 import type { Sample } from '@/music/sample';
 import { type SceneEdit, updateSample } from '@/music/sceneEdits';
+import { createLoopSample } from '../engine/fixtures';
 import { pressPad, renderTimeline, type TimedActions } from '../support/scenePlayer';
 import { DEFAULT_SAMPLE_RATE } from '../support/signals';
-import { createTestSample, createTestScene } from '../support/testScenes';
+import { createTestScene } from '../support/testScenes';
 
 /** The length of every fade and ramp at 48 kHz. */
 export const FADE_FRAMES = 240;
@@ -11,10 +12,8 @@ export function editSample(changes: Partial<Sample>): SceneEdit {
     return (scene) => updateSample(scene, 0, changes);
 }
 
-/** A loop of one bar, whose own tempo follows from its length. */
-export function createLoopSample(audio: Float32Array, changes: Partial<Sample> = {}): Sample {
-    const seconds = audio.length / (changes.sampleRate ?? DEFAULT_SAMPLE_RATE);
-    return createTestSample(audio, { kind: 'loop', bars: 1, sourceBpm: 240 / seconds, ...changes });
+export function createOneBarLoop(audio: Float32Array, changes: Partial<Sample> = {}): Sample {
+    return createLoopSample(audio, 1, changes);
 }
 
 /** Starts `sample` at frame 0, on a Loop pad if it is a loop. */
