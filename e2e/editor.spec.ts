@@ -52,7 +52,7 @@ test('a lane drawn by finger pans the playing loop', async ({ app, page }) => {
     await app.tap('Lanes');
     const lane = page.getByRole('group', { name: 'Pan lane' });
     await app.touch.drag(await locatePoint(lane, 0.1, 0.04), { deltaX: 200, stepCount: 2 });
-    await expectSliderValue(app, 'Pan point 6', 'R 100');
+    await expectSliderValue(app, 'Pan point 6', '100% right');
     await app.audio.record(0.2);
     const { left, right } = await app.audio.record(0.3);
     expect(measureRms(right)).toBeGreaterThan(0.1);
@@ -115,7 +115,12 @@ test('every edit survives save and reopen', async ({ app, page }) => {
         );
     const editedValues = await readValues();
     expect(editedValues).toEqual(
-        expect.arrayContaining(['Pan R 10', 'Tune +1 st', 'Decay 10 ms', 'Volume point 9 90%']),
+        expect.arrayContaining([
+            'Pan 10% right',
+            'Tune 1 semitone',
+            'Decay 10 ms',
+            'Volume point 9 90%',
+        ]),
     );
 
     await app.tap('Scene menu');

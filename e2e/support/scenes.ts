@@ -5,20 +5,13 @@ import type { Switches } from '../../dev/switches';
 import { encodeSceneFile } from '../../test/support/sceneFiles';
 import { listTestWavs } from '../../test/support/testScenes';
 import type { AppDriver } from './AppDriver';
+import { presetPreferences } from './preferences';
 
 /** Makes the stand-in store report an earlier purchase. Call before the page loads. */
 export async function startAsFullEdition(page: Page): Promise<void> {
     const devSwitches: Switches = { catalogue: 'server', store: 'purchased', isOwned: true };
     const entitlement = { full: true, checkedAt: new Date().toISOString() };
-    await page.addInitScript(
-        (preferences) => {
-            if (location.protocol === 'about:') return;
-            for (const [key, value] of Object.entries(preferences)) {
-                localStorage[`beatslate\\${key}`] ??= JSON.stringify(value);
-            }
-        },
-        { devSwitches, entitlement },
-    );
+    await presetPreferences(page, { devSwitches, entitlement });
 }
 
 /** Starts the app, imports `scene` with its WAV files and opens it on the pad screen. */

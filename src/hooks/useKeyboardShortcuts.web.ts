@@ -2,6 +2,7 @@ import { DEFAULT_VELOCITY } from '@/music/pattern';
 import { sendCommands } from '@/services/audio/engine';
 import { redoEdit, undoEdit } from '@/stores/sceneStore';
 import { selectPad } from '@/stores/selectionStore';
+import { getSetting } from '@/stores/settingsStore';
 import { togglePlayback } from '@/stores/transportStore';
 import { useEffect } from 'react';
 
@@ -27,7 +28,7 @@ function findShortcutAction(event: KeyboardEvent): (() => void) | null {
     }
     if (event.code === 'Space') return togglePlayback;
     const padIndex = PAD_KEY_CODES.indexOf(event.code);
-    return padIndex < 0 ? null : () => pressPad(padIndex);
+    return padIndex >= 0 && getSetting('arePadKeysEnabled') ? () => pressPad(padIndex) : null;
 }
 
 function handleKeyDown(event: KeyboardEvent): void {

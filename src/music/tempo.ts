@@ -8,6 +8,10 @@ export function formatBpm(bpm: number): string {
     return String(Number(bpm.toFixed(1)));
 }
 
+export function formatTempo(bpm: number): string {
+    return `${formatBpm(bpm)} BPM`;
+}
+
 /** Accepts a decimal point or comma. Returns null unless `text` is a tempo within the range. */
 export function parseBpm(text: string): number | null {
     if (!/^\s*\d+([.,]\d*)?\s*$/.test(text)) return null;

@@ -12,6 +12,7 @@ const { MAX_LATENCY_OFFSET_MS } = RECORDER_CONSTANTS;
 const settingsSchema = z.object({
     appearance: z.enum(['dark', 'light', 'system']).catch('dark'),
     isHapticsEnabled: z.boolean().catch(true),
+    arePadKeysEnabled: z.boolean().catch(true),
     /** Linear gain. */
     metronomeLevel: z.number().min(0).max(1).catch(0.7),
     metronomeMode: z.enum(['off', 'recording', 'always']).catch('recording'),

@@ -2,7 +2,7 @@
 import type { GestureResponderEvent, ViewProps } from 'react-native';
 
 /** Receives a `KeyboardEvent.key` value and returns whether it handled the key. */
-export type KeyHandler = (key: string, isRepeat: boolean) => boolean;
+export type KeyHandler = (key: string) => boolean;
 
 /** Makes a view focusable. Phones deliver adjustment keys as accessibility actions. */
 export function createKeyProps(_handleKey: KeyHandler): ViewProps {
@@ -22,3 +22,6 @@ export function createActivationProps(onActivate: () => void): ViewProps {
     };
     return props;
 }
+
+/** Leaves a control out of a browser's tab order. On Android that would disable its activation. */
+export const SKIP_TAB_PROPS: ViewProps = {};

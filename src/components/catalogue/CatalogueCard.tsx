@@ -1,11 +1,12 @@
-import { formatBpm } from '@/components/scenes/sceneText';
 import { SceneThumbnail } from '@/components/scenes/SceneThumbnail';
+import { AlertText } from '@/components/ui/AlertText';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { useTheme } from '@/hooks/useTheme';
+import { formatTempo } from '@/music/tempo';
 import type { CatalogueScene } from '@/services/catalogue/CatalogueClient';
 import { getDownloadedSceneId } from '@/services/scenes/sceneIdentity';
 import { cancelDownload, downloadScene, useDownload } from '@/stores/downloadStore';
@@ -73,7 +74,7 @@ export function CatalogueCard({
                     {scene.name}
                 </AppText>
                 <AppText variant="detail" tone="secondary">
-                    {formatBpm(scene.bpm)} · {formatByteCount(scene.sizeBytes)}
+                    {formatTempo(scene.bpm)} · {formatByteCount(scene.sizeBytes)}
                 </AppText>
                 {download?.status === 'running' && (
                     <ProgressBar
@@ -82,11 +83,7 @@ export function CatalogueCard({
                         style={tw`mt-1.5`}
                     />
                 )}
-                {download?.status === 'failed' && (
-                    <AppText role="alert" variant="caption" tone="accentText">
-                        {download.message}
-                    </AppText>
-                )}
+                {download?.status === 'failed' && <AlertText message={download.message} />}
             </View>
             <CardAction scene={scene} onOpen={onOpen} />
         </Card>

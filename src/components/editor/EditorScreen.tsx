@@ -11,7 +11,7 @@ import { useScene } from '@/stores/sceneStore';
 import { useSelectedPadIndex } from '@/stores/selectionStore';
 import { router } from 'expo-router';
 import { useEffect } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { AuditionButtons } from './AuditionButtons';
 import type { EditedPadProps } from './editedPad';
 import { PhoneEditor } from './PhoneEditor';
@@ -31,7 +31,7 @@ function SampleEditor({ showsAllTools, ...props }: EditedPadProps & { showsAllTo
 
     if (error) {
         return (
-            <ScrollView role="alert" contentContainerStyle={tw`grow`}>
+            <View role="alert" style={tw`flex-1`}>
                 <EmptyState
                     icon="alert-circle-outline"
                     title="This sound can’t be opened"
@@ -42,7 +42,7 @@ function SampleEditor({ showsAllTools, ...props }: EditedPadProps & { showsAllTo
                     }}>
                     <Button label="Retry" variant="plain" onPress={() => void refetch()} />
                 </EmptyState>
-            </ScrollView>
+            </View>
         );
     }
     const Layout = showsAllTools ? TabletEditor : PhoneEditor;

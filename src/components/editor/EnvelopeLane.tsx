@@ -15,7 +15,7 @@ import {
 } from '@/music/envelopeEdits';
 import { getEnvelopeValues } from '@/music/envelopeValues';
 import { editSample } from '@/stores/editorStore';
-import { formatPan, formatPercent } from '@/utils/formatLevels';
+import { formatPercent, formatSpokenPan } from '@/utils/formatLevels';
 import { convertValueToFraction } from '@/utils/valueRange';
 import type { EnvelopeKind } from '@engine/protocol/enums';
 import { View } from 'react-native';
@@ -30,7 +30,7 @@ const LaneCanvas = createLazySkiaComponent(() => import('./LaneCanvas'));
 const KEY_STEP = 0.1;
 const LANES = {
     volume: { label: 'Volume', formatValue: formatPercent },
-    pan: { label: 'Pan', formatValue: formatPan },
+    pan: { label: 'Pan', formatValue: formatSpokenPan },
 };
 
 export function EnvelopeLane({ padIndex, sample, kind }: EditedPadProps & { kind: EnvelopeKind }) {

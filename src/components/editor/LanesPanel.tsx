@@ -22,6 +22,7 @@ export function LanesPanel({ style, ...props }: EditedPadProps & { style: StyleP
                 </AppText>
                 <Button
                     label="Pad settings"
+                    isCompact
                     variant="secondary"
                     onPress={() => openPadSettings(props.padIndex)}
                 />

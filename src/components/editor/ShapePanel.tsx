@@ -6,8 +6,8 @@ import { useTheme } from '@/hooks/useTheme';
 import { cutToHandles, restoreCutAudio } from '@/music/sampleEdits';
 import { applyChanges } from '@/music/sceneEdits';
 import { editSample, normalizePadSample } from '@/stores/editorStore';
-import { formatDuration, formatSigned } from '@/utils/format';
-import { formatPan } from '@/utils/formatLevels';
+import { formatCount, formatDuration, formatSigned } from '@/utils/format';
+import { formatPan, formatSpokenPan } from '@/utils/formatLevels';
 import { View } from 'react-native';
 import type { EditedPadProps } from './editedPad';
 
@@ -35,6 +35,7 @@ const KNOBS: KnobDefinition[] = [
         step: 0.02,
         keyStep: 0.1,
         formatValue: formatPan,
+        formatSpokenValue: formatSpokenPan,
     },
     {
         field: 'tuneSemis',
@@ -43,6 +44,7 @@ const KNOBS: KnobDefinition[] = [
         max: 24,
         step: 1,
         formatValue: (semitones) => `${formatSigned(semitones)} st`,
+        formatSpokenValue: (semitones) => formatCount(semitones, 'semitone'),
     },
     {
         field: 'tuneCents',
@@ -51,6 +53,7 @@ const KNOBS: KnobDefinition[] = [
         max: 50,
         step: 1,
         formatValue: (cents) => `${formatSigned(cents)} ct`,
+        formatSpokenValue: (cents) => formatCount(cents, 'cent'),
     },
     {
         field: 'attackMs',
@@ -143,7 +146,7 @@ export function ShapePanel({ padIndex, sample }: EditedPadProps) {
                     onPress={() =>
                         editSample(padIndex, offersUncut ? restoreCutAudio : cutToHandles)
                     }
-                    style={tw`shrink grow basis-23`}
+                    style={tw`shrink grow basis-20`}
                 />
             </View>
         </View>

@@ -154,6 +154,7 @@ export function SlicePanel({ padIndex, sample }: EditedPadProps) {
                 />
                 <Button
                     label="To pattern"
+                    isCompact
                     variant="secondary"
                     disabled={isUnsliced}
                     onPress={() => void sendAndShowPattern(padIndex)}
@@ -161,6 +162,7 @@ export function SlicePanel({ padIndex, sample }: EditedPadProps) {
                 />
                 <Button
                     label="To pads"
+                    isCompact
                     disabled={isUnsliced}
                     onPress={() => void sendAndShowPads(padIndex)}
                     style={tw`flex-1`}

@@ -1,6 +1,7 @@
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useTheme } from '@/hooks/useTheme';
 import { getServices } from '@/services/services';
 import { useSampleLoadStore } from '@/stores/sampleLoadStore';
@@ -18,6 +19,7 @@ interface ProblemProps {
 
 function Problem({ message, actionLabel, onAction }: ProblemProps) {
     const { tw, colors } = useTheme();
+    useAnnouncement(message);
     return (
         <View
             role="alert"
@@ -26,7 +28,7 @@ function Problem({ message, actionLabel, onAction }: ProblemProps) {
             <AppText variant="detail" isCompact style={tw`flex-1 py-1`}>
                 {message}
             </AppText>
-            <Button label={actionLabel} variant="link" onPress={onAction} />
+            <Button label={actionLabel} isCompact variant="link" onPress={onAction} />
         </View>
     );
 }

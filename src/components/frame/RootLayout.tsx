@@ -7,6 +7,7 @@ import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { DocumentStyle } from './DocumentStyle';
 import { RootStack } from './RootStack';
 import { StartupGate } from './StartupGate';
 
@@ -18,6 +19,7 @@ export function RootLayout() {
     return (
         <GestureHandlerRootView onTouchStart={resumeInterruptedAudio} style={tw`flex-1 bg-ground`}>
             <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
+            <DocumentStyle />
             <SingleInstanceGuard>
                 <StartupGate areFontsSettled={areFontsLoaded || fontError !== null}>
                     <RootStack />

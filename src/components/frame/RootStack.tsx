@@ -5,6 +5,8 @@ import { useTheme } from '@/hooks/useTheme';
 import { useUnsavedWorkGuard } from '@/hooks/useUnsavedWorkGuard';
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { Stack } from 'expo-router';
+import { useReducedMotion } from 'react-native-reanimated';
+import { RouteFrame } from './RouteFrame';
 
 const queryClient = new QueryClient();
 
@@ -17,6 +19,7 @@ const SHEET_OPTIONS = {
 
 export function RootStack() {
     const { tw } = useTheme();
+    const isMotionReduced = useReducedMotion();
     useStatusPolling();
     useKeyboardShortcuts();
     useUnsavedWorkGuard();
@@ -25,11 +28,13 @@ export function RootStack() {
     const screenOptions = {
         headerShown: false,
         fullScreenGestureEnabled: false,
+        animation: isMotionReduced ? 'fade' : 'default',
         contentStyle: tw`bg-ground`,
-    };
+    } as const;
     return (
         <QueryClientProvider client={queryClient}>
             <Stack
+                screenLayout={({ children }) => <RouteFrame>{children}</RouteFrame>}
                 screenOptions={({ route }) =>
                     route.name.startsWith('(sheets)/') ? SHEET_OPTIONS : screenOptions
                 }

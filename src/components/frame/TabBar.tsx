@@ -1,5 +1,6 @@
 import { AppText } from '@/components/ui/AppText';
 import { Touchable } from '@/components/ui/Touchable';
+import { useDocumentTitle } from '@/hooks/useDocumentTitle';
 import { useLayout } from '@/hooks/useLayout';
 import { useTheme } from '@/hooks/useTheme';
 import Feather from '@expo/vector-icons/Feather';
@@ -21,7 +22,7 @@ function TabButton({ tab }: { tab: Tab }) {
             aria-selected={isFocused}
             onPress={() => switchTab(tab.name, {})}
             style={[
-                tw`max-w-36 flex-1 items-center justify-center`,
+                tw`max-w-36 flex-1 items-center justify-center rounded-xl`,
                 isShort ? tw`h-11` : tw`h-14`,
             ]}>
             {isFocused && <View style={tw`absolute -top-px h-0.5 w-8 rounded-full bg-accent`} />}
@@ -37,8 +38,11 @@ function TabButton({ tab }: { tab: Tab }) {
 
 export function TabBar({ style }: { style?: StyleProp<ViewStyle> }) {
     const { tw } = useTheme();
+    const { getTrigger } = useTabTrigger({ name: TABS[0].name });
+    const focusedTab = TABS.find(({ name }) => getTrigger(name)?.isFocused) ?? TABS[0];
+    useDocumentTitle(focusedTab.label);
     return (
-        <View role="tablist" style={[tw`flex-row justify-center`, style]}>
+        <View role="tablist" aria-label="Screens" style={[tw`flex-row justify-center`, style]}>
             {TABS.map((tab) => (
                 <TabButton key={tab.name} tab={tab} />
             ))}

@@ -48,14 +48,16 @@ export function StepEntry({ padIndex }: { padIndex: number }) {
                     </AppText>
                 </AppText>
             </View>
-            {spans.map((span) => (
-                <StepRow
-                    key={span.firstColumn}
-                    {...span}
-                    paintNote={note}
-                    style={isTablet ? tw`h-16` : tw`h-11`}
-                />
-            ))}
+            <View role="group" aria-label="Steps">
+                {spans.map((span) => (
+                    <StepRow
+                        key={span.firstColumn}
+                        {...span}
+                        paintNote={note}
+                        style={isTablet ? tw`h-16` : tw`h-11`}
+                    />
+                ))}
+            </View>
             {isTablet && (
                 <LaneRow
                     {...spans[0]}

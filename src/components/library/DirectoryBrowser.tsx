@@ -82,6 +82,7 @@ export function DirectoryBrowser({ grant, purpose, query }: DirectoryBrowserProp
                 {files.length > 1 && (
                     <Button
                         label="Import all"
+                        isCompact
                         variant="link"
                         onPress={() => openImportSheet(files, sourceType)}
                     />

@@ -1,16 +1,18 @@
 import { BarsRow } from '@/components/pads/BarsRow';
 import { SAMPLE_KIND_OPTIONS } from '@/components/pads/padLabels';
 import { BpmField } from '@/components/transport/BpmField';
+import { AlertText } from '@/components/ui/AlertText';
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Row } from '@/components/ui/Row';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useTheme } from '@/hooks/useTheme';
 import { createImportedSound, type ImportDraft, needsTrim, setDraftBpm } from '@/music/importDraft';
 import { countBars, MIN_LOOP_SECONDS } from '@/music/loops';
-import { formatBpm } from '@/music/tempo';
+import { formatTempo } from '@/music/tempo';
 import { type ImportItem, setImportDraft } from '@/stores/importStore';
 import { stopPreview, toggleSoundPreview, usePreviewStore } from '@/stores/previewStore';
 import { formatCount, formatDuration } from '@/utils/format';
@@ -22,6 +24,11 @@ interface DraftFormProps {
     index: number;
     info: HashedWavInfo;
     draft: ImportDraft;
+}
+
+function describeLongLoop({ seconds, bpm }: ImportDraft): string {
+    const length = formatCount(countBars(seconds, bpm), 'bar');
+    return `This is ${length} at ${formatTempo(bpm)}, and loops can be at most ${MAX_LOOP_BARS}. Trim it, or keep it whole as a one-shot.`;
 }
 
 function DraftForm({ index, info, draft }: DraftFormProps) {
@@ -66,11 +73,7 @@ function DraftForm({ index, info, draft }: DraftFormProps) {
                 />
             )}
             {needsTrim(draft) && (
-                <AppText role="alert" variant="detail" tone="accentText" style={tw`px-5 pt-3`}>
-                    This is {formatCount(countBars(draft.seconds, draft.bpm), 'bar')} at{' '}
-                    {formatBpm(draft.bpm)} BPM, and loops can be at most {MAX_LOOP_BARS}. Trim it,
-                    or keep it whole as a one-shot.
-                </AppText>
+                <AlertText message={describeLongLoop(draft)} style={tw`px-5 pt-3`} />
             )}
             {sound.sourceBpm !== null && !needsTrim(draft) && (
                 <BarsRow
@@ -83,21 +86,26 @@ function DraftForm({ index, info, draft }: DraftFormProps) {
     );
 }
 
+function FailedItem({ fileName, message }: { fileName: string; message: string }) {
+    const { colors } = useTheme();
+    useAnnouncement(`${fileName}: ${message}`);
+    return (
+        <View role="alert">
+            <Row
+                leading={<Icon name="alert-circle" color={colors.accentText} />}
+                label={fileName}
+                detail={message}
+            />
+        </View>
+    );
+}
+
 export function ImportItemView({ index, item }: { index: number; item: ImportItem }) {
-    const { tw, colors } = useTheme();
+    const { tw } = useTheme();
     if (item.state === 'ready')
         return <DraftForm index={index} info={item.info} draft={item.draft} />;
-    if (item.state === 'failed') {
-        return (
-            <View role="alert">
-                <Row
-                    leading={<Icon name="alert-circle" color={colors.accentText} />}
-                    label={item.fileName}
-                    detail={item.message}
-                />
-            </View>
-        );
-    }
+    if (item.state === 'failed')
+        return <FailedItem fileName={item.fileName} message={item.message} />;
     return (
         <View style={tw`gap-2 px-5 py-3`}>
             <AppText numberOfLines={1}>{item.fileName}</AppText>

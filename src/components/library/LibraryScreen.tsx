@@ -29,6 +29,13 @@ const TAB_OPTIONS: SelectOption<LibraryTab>[] = [
     { value: 'device', label: 'Device files' },
 ];
 
+/** First words only, so that all five tabs fit an upright phone. */
+const SHORT_TAB_OPTIONS = TAB_OPTIONS.map(({ value, label }) => ({
+    value,
+    label: label.split(' ')[0],
+    spokenLabel: label,
+}));
+
 function TabSounds({ tab, query }: { tab: LibraryTab; query: string }) {
     if (tab === 'builtin') return <BuiltInSounds query={query} />;
     if (tab === 'companion' || tab === 'device')
@@ -38,6 +45,7 @@ function TabSounds({ tab, query }: { tab: LibraryTab; query: string }) {
 
 function SoundBrowser() {
     const { tw } = useTheme();
+    const { isTablet, isLandscape } = useLayout();
     const tab = useLibraryTabStore((state) => state.tab);
     const [query, setQuery] = useState('');
     const deferredQuery = useDeferredValue(query);
@@ -56,7 +64,8 @@ function SoundBrowser() {
             />
             <TextTabs
                 label="Sources"
-                options={TAB_OPTIONS}
+                options={isTablet || isLandscape ? TAB_OPTIONS : SHORT_TAB_OPTIONS}
+                isCompact={!isTablet}
                 value={tab}
                 onChange={selectLibraryTab}
                 style={tw`border-b border-raised`}
@@ -100,7 +109,7 @@ export function LibraryScreen() {
     const headerActions = (
         <View style={tw`flex-row gap-2`}>
             <IconButton icon="mic" variant="filled" label="Record a sound" onPress={openRecorder} />
-            <Button label="Import WAV" onPress={() => void pickAndImportWavs()} />
+            <Button label="Import WAV" isCompact onPress={() => void pickAndImportWavs()} />
         </View>
     );
     return (

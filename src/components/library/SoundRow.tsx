@@ -1,4 +1,5 @@
 import { ProgressRing } from '@/components/pads/ProgressRing';
+import { AlertText } from '@/components/ui/AlertText';
 import { AppText } from '@/components/ui/AppText';
 import { Chip } from '@/components/ui/Chip';
 import { Icon } from '@/components/ui/Icon';
@@ -55,13 +56,14 @@ export function SoundRow({
                     <Icon name={preview?.isLooping ? 'stop' : 'play'} size={16} />
                 </View>
                 <View style={tw`flex-1`}>
-                    <AppText numberOfLines={1}>{name}</AppText>
-                    <AppText
-                        variant="detail"
-                        role={preview?.errorMessage ? 'alert' : undefined}
-                        tone={preview?.errorMessage ? 'accentText' : 'secondary'}>
-                        {preview?.errorMessage ?? detail}
-                    </AppText>
+                    <AppText numberOfLines={2}>{name}</AppText>
+                    {preview?.errorMessage ? (
+                        <AlertText message={preview.errorMessage} />
+                    ) : (
+                        <AppText variant="detail" tone="secondary">
+                            {detail}
+                        </AppText>
+                    )}
                 </View>
             </Touchable>
             {onOpenMenu && (

@@ -1,6 +1,6 @@
 import { getSoundSeconds } from '@/music/loops';
 import type { Sound } from '@/music/sample';
-import { formatBpm } from '@/music/tempo';
+import { formatTempo } from '@/music/tempo';
 import { toggleSoundPreview } from '@/stores/previewStore';
 import { formatCount, formatDuration } from '@/utils/format';
 import { returnToTabs } from '@/utils/navigation';
@@ -13,7 +13,7 @@ export type ListedSound = Sound & { category?: string };
 
 function describeSound(sound: ListedSound): string {
     if (sound.bars !== null && sound.sourceBpm !== null) {
-        return `Loop · ${formatCount(sound.bars, 'bar')} · ${formatBpm(sound.sourceBpm)} BPM`;
+        return `Loop · ${formatCount(sound.bars, 'bar')} · ${formatTempo(sound.sourceBpm)}`;
     }
     return `${sound.category ?? 'One-shot'} · ${formatDuration(getSoundSeconds(sound))}`;
 }

@@ -9,7 +9,7 @@ import { useTheme } from '@/hooks/useTheme';
 import { DEFAULT_PAD_VOLUME, type Pad } from '@/music/pad';
 import { updatePad } from '@/music/sceneEdits';
 import { editScene, type GestureId, useScene } from '@/stores/sceneStore';
-import { formatPan } from '@/utils/formatLevels';
+import { formatPan, formatSpokenPan } from '@/utils/formatLevels';
 import { View } from 'react-native';
 import { LevelMeter } from './LevelMeter';
 import type { StripKnob } from './mixerLayout';
@@ -39,6 +39,7 @@ function PanKnob({ padIndex }: { padIndex: number }) {
             defaultValue={0}
             color={palette.lit}
             formatValue={formatPan}
+            formatSpokenValue={formatSpokenPan}
             {...pan}
         />
     );

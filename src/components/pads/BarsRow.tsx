@@ -2,7 +2,7 @@ import { Row } from '@/components/ui/Row';
 import { Stepper } from '@/components/ui/Stepper';
 import { useTheme } from '@/hooks/useTheme';
 import { getPitchShiftSemitones } from '@/music/loops';
-import { formatBpm } from '@/music/tempo';
+import { formatTempo } from '@/music/tempo';
 import { useScene } from '@/stores/sceneStore';
 import { formatSigned } from '@/utils/format';
 import { MAX_LOOP_BARS } from '@engine/protocol/limits';
@@ -29,7 +29,7 @@ export function BarsRow({ bars, sourceBpm, keepsPitch = false, onChange }: BarsR
     return (
         <Row
             label="Bars"
-            detail={`Plays ${pitchText} at ${formatBpm(sceneBpm)} BPM`}
+            detail={`Plays ${pitchText} at ${formatTempo(sceneBpm)}`}
             trailing={
                 <Stepper
                     label="Bars"

@@ -29,6 +29,7 @@ export function FirstRunHint() {
             </AppText>
             <Button
                 label="Got it"
+                isCompact
                 variant="plain"
                 onPress={() => updateSettings({ dismissedHintCount: hintIndex + 1 })}
             />

@@ -11,6 +11,8 @@ import { PadFace, type PadSize } from './PadFace';
 
 /** The linear level from which a hit lights its pad fully. */
 const FULL_GLOW_LEVEL = 0.12;
+/** With reduced motion, hits glow dimly instead of flashing. */
+const REDUCED_GLOW_OPACITY = 0.25;
 
 interface LoadedPadFaceProps extends PadSize {
     padIndex: number;
@@ -38,7 +40,10 @@ export function LoadedPadFace({ padIndex, pad, state, width, height }: LoadedPad
 
     const litStyle = useAnimatedStyle(() => {
         if (state === 'playing') return { opacity: 1 };
-        if (state === 'stopped') return { opacity: Math.min(1, level.get() / FULL_GLOW_LEVEL) };
+        if (state === 'stopped') {
+            const glow = Math.min(1, level.get() / FULL_GLOW_LEVEL);
+            return { opacity: isMotionReduced ? REDUCED_GLOW_OPACITY * glow : glow };
+        }
         const beatPhase = positionBeats.get() - Math.floor(positionBeats.get());
         const pulse = isMotionReduced ? 0.5 : 1 - beatPhase;
         return { opacity: state === 'queued' ? 0.35 * pulse : 0.7 + 0.3 * pulse };

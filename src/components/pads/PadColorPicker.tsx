@@ -20,7 +20,7 @@ export function PadColorPicker({ value, onChange }: PadColorPickerProps) {
                     aria-label={color}
                     aria-checked={color === value}
                     onPress={() => onChange(color)}
-                    style={tw`h-12 w-[16.6%] items-center justify-center`}>
+                    style={tw`h-12 w-[16.6%] items-center justify-center rounded-full`}>
                     <View
                         style={[
                             tw`h-9 w-9 items-center justify-center rounded-full`,

@@ -28,9 +28,12 @@ export function PadCommands({ padIndex }: { padIndex: number }) {
         return (
             <>
                 <View style={tw`flex-row items-center justify-between`}>
-                    <AppText weight="semibold">{label} which pad?</AppText>
+                    <AppText weight="semibold" isCompact>
+                        {label} which pad?
+                    </AppText>
                     <Button
                         label="Cancel"
+                        isCompact
                         variant="secondary"
                         onPress={() => setCommandName(null)}
                     />
@@ -52,6 +55,7 @@ export function PadCommands({ padIndex }: { padIndex: number }) {
         <View style={tw`flex-row flex-wrap gap-2`}>
             <Button
                 label="Copy"
+                isCompact
                 icon="copy-outline"
                 variant="secondary"
                 style={tw`grow`}
@@ -59,6 +63,7 @@ export function PadCommands({ padIndex }: { padIndex: number }) {
             />
             <Button
                 label="Swap"
+                isCompact
                 icon="swap-horizontal"
                 variant="secondary"
                 style={tw`grow`}
@@ -66,6 +71,7 @@ export function PadCommands({ padIndex }: { padIndex: number }) {
             />
             <Button
                 label="Clear"
+                isCompact
                 icon="trash-outline"
                 variant="destructive"
                 style={tw`grow`}

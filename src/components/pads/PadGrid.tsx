@@ -18,7 +18,11 @@ export function PadGrid({ style }: { style?: StyleProp<ViewStyle> }) {
     const inset = Math.min(cellWidth, cellHeight) < MIN_REGULAR_CELL_SIZE ? 2 : 4;
 
     return (
-        <View onLayout={onLayout} style={[tw`flex-1`, style, width === 0 && tw`opacity-0`]}>
+        <View
+            role="group"
+            aria-label="Pads"
+            onLayout={onLayout}
+            style={[tw`flex-1`, style, width === 0 && tw`opacity-0`]}>
             {PAD_ROWS.map((padIndexes, rowIndex) => (
                 <View key={rowIndex} style={tw`flex-1 flex-row`}>
                     {padIndexes.map((padIndex) => (

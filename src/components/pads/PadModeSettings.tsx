@@ -11,7 +11,7 @@ import { confirmLoopTrim } from './confirmLoopTrim';
 import { createOptions, PLAY_MODE_LABELS, START_MODE_LABELS } from './padLabels';
 
 const PLAY_MODE_HINTS: Record<PlayMode, string> = {
-    loop: 'A tap starts or stops its loop, or its steps if it has any.',
+    loop: 'A tap starts or stops its loop or its steps.',
     oneShot: 'A tap plays the sample to its end.',
     direct: 'The sample plays while you hold the pad.',
 };

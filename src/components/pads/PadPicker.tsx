@@ -36,7 +36,7 @@ function PadChoice({
             {...createToggleProps(isSelected)}
             disabled={disabledIndexes?.includes(padIndex)}
             onPress={() => onPick(padIndex)}
-            style={tw`h-12 w-1/4 p-0.5`}>
+            style={tw`h-12 w-1/4 rounded-[14px] p-0.5`}>
             <View
                 style={[
                     tw`flex-1 justify-center rounded-xl px-1.5`,
@@ -60,7 +60,7 @@ function PadChoice({
 export function PadPicker(props: PadPickerProps) {
     const { tw } = useTheme();
     return (
-        <View style={tw`flex-row flex-wrap`}>
+        <View role="group" aria-label={props.actionLabel} style={tw`flex-row flex-wrap`}>
             {PAD_INDEXES.map((padIndex) => (
                 <PadChoice key={padIndex} padIndex={padIndex} {...props} />
             ))}

@@ -66,13 +66,8 @@ export function LatencySettings() {
     );
     return (
         <>
+            <Row label="Output latency" value={`${outputLatencyMs} ms`} />
             <Row
-                icon="speedometer-outline"
-                label="Output latency"
-                value={`${outputLatencyMs} ms`}
-            />
-            <Row
-                icon="pulse-outline"
                 label="Calibrate latency"
                 detail="Times clicks through the microphone"
                 hasChevron

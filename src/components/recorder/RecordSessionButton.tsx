@@ -16,7 +16,7 @@ function ElapsedTime() {
         <AppText
             variant="caption"
             tone="accentText"
-            maxFontSizeMultiplier={1}
+            allowFontScaling={false}
             isTabular
             style={seconds >= SECONDS_PER_HOUR && tw`text-[10px]`}>
             {formatClockTime(seconds)}

@@ -23,8 +23,15 @@ export function TakeTarget() {
     return (
         <View style={[tw`gap-1`, isBusy && pointerStyles.none]}>
             <View style={tw`flex-row items-baseline justify-between gap-3 px-1`}>
-                <AppText variant="label">Record to pad {padIndex + 1}</AppText>
-                <AppText variant="detail" tone="secondary" numberOfLines={1} style={tw`shrink`}>
+                <AppText variant="label" isCompact>
+                    Record to pad {padIndex + 1}
+                </AppText>
+                <AppText
+                    variant="detail"
+                    tone="secondary"
+                    numberOfLines={1}
+                    isCompact
+                    style={tw`shrink`}>
                     {isEmpty ? 'Empty pad' : `Replaces ${name}`}
                 </AppText>
             </View>

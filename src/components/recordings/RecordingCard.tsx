@@ -51,6 +51,7 @@ function RecordingActions({ recording }: { recording: Recording }) {
             <View style={tw`flex-row items-center gap-2`}>
                 <Button
                     label="Export WAV"
+                    isCompact
                     icon="download-outline"
                     variant="inverse"
                     onPress={() => saveRecordingAsWav(recording)}

@@ -2,12 +2,12 @@ import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { useTheme } from '@/hooks/useTheme';
+import { formatTempo } from '@/music/tempo';
 import { summarizeScene } from '@/services/scenes/sceneSummary';
 import { useIsFullEdition } from '@/stores/editionStore';
 import { saveScene, saveSceneAs } from '@/stores/sceneSaving';
 import { selectHasUnsavedEdits, useScene, useSceneStore } from '@/stores/sceneStore';
 import { View } from 'react-native';
-import { formatBpm } from './sceneText';
 import { SceneThumbnail } from './SceneThumbnail';
 
 export function OpenSceneCard() {
@@ -27,7 +27,7 @@ export function OpenSceneCard() {
                         {name}
                     </AppText>
                     <AppText variant="detail" tone="secondary">
-                        {formatBpm(bpm)}
+                        {formatTempo(bpm)}
                     </AppText>
                 </View>
             </View>

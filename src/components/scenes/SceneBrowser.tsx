@@ -47,6 +47,7 @@ function SourceButtons() {
         <View style={tw`flex-row gap-2`}>
             <Button
                 label="Import scene"
+                isCompact
                 icon="folder-open-outline"
                 variant="secondary"
                 style={tw`shrink grow px-3`}
@@ -54,6 +55,7 @@ function SourceButtons() {
             />
             <Button
                 label="Download more"
+                isCompact
                 icon="cloud-download-outline"
                 variant="secondary"
                 style={tw`shrink grow px-3`}
@@ -88,6 +90,7 @@ export function SceneBrowser() {
             headerRight={
                 <Button
                     label="New"
+                    isCompact
                     icon="add"
                     variant="inverse"
                     onPress={() => showPadsAfter(openNewScene)}

@@ -3,10 +3,10 @@ import { createToggleProps } from '@/components/ui/toggleProps';
 import { Touchable } from '@/components/ui/Touchable';
 import { useRecentScenes } from '@/hooks/useRecentScenes';
 import { useTheme } from '@/hooks/useTheme';
+import { formatTempo } from '@/music/tempo';
 import { BUILT_IN_SUMMARIES } from '@/stores/sceneLibrary';
 import { useScene } from '@/stores/sceneStore';
 import { View } from 'react-native';
-import { formatBpm } from './sceneText';
 import { SceneThumbnail } from './SceneThumbnail';
 
 const RECENT_COUNT = 2;
@@ -30,11 +30,11 @@ export function SceneShortcuts({ onOpen }: { onOpen: (id: string) => void }) {
                         onPress={() => onOpen(id)}>
                         <SceneThumbnail pads={pads} size={42} />
                         <View style={tw`flex-1`}>
-                            <AppText variant="caption" numberOfLines={1}>
+                            <AppText variant="caption" isCompact numberOfLines={1}>
                                 {name}
                             </AppText>
-                            <AppText variant="caption" weight="regular" tone="secondary">
-                                {formatBpm(bpm)}
+                            <AppText variant="caption" isCompact weight="regular" tone="secondary">
+                                {formatTempo(bpm)}
                             </AppText>
                         </View>
                     </Touchable>

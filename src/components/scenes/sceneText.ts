@@ -1,3 +1,4 @@
+import { formatTempo } from '@/music/tempo';
 import type { SceneSummary } from '@/services/scenes/sceneSummary';
 
 const DATE_FORMAT = new Intl.DateTimeFormat(undefined, {
@@ -6,11 +7,7 @@ const DATE_FORMAT = new Intl.DateTimeFormat(undefined, {
     year: 'numeric',
 });
 
-export function formatBpm(bpm: number): string {
-    return `${Math.round(bpm)} BPM`;
-}
-
 export function describeScene({ bpm, source, updatedAt }: SceneSummary): string {
-    if (source === 'builtin') return formatBpm(bpm);
-    return `${formatBpm(bpm)} · ${DATE_FORMAT.format(new Date(updatedAt))}`;
+    if (source === 'builtin') return formatTempo(bpm);
+    return `${formatTempo(bpm)} · ${DATE_FORMAT.format(new Date(updatedAt))}`;
 }

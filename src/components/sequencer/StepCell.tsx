@@ -5,7 +5,7 @@ import type { PadColor } from '@/music/pad';
 import type { Step } from '@/music/pattern';
 import { STEPS_PER_PAGE } from '@/music/patternEdits';
 import { showPage } from '@/stores/sequencerStore';
-import { createActivationProps } from '@/utils/inputProps';
+import { createActivationProps, SKIP_TAB_PROPS } from '@/utils/inputProps';
 import { memo } from 'react';
 import { View } from 'react-native';
 import { toggleStep } from './strokes';
@@ -53,7 +53,7 @@ export const StepCell = memo(function StepCell({
             role="button"
             aria-label={label}
             {...activationProps}
-            {...(isOverview && { tabIndex: -1 })}
+            {...(isOverview && SKIP_TAB_PROPS)}
             onFocus={pinPage}
             style={tw`flex-1 rounded-[10px]`}>
             <View

@@ -41,17 +41,19 @@ export function TrackEditor({ padIndex, isWide }: TrackEditorProps) {
                     <PatternButton padIndex={padIndex} />
                 </View>
             </View>
-            {listRowSpans(padIndex, isWide).map((span) => (
-                <Fragment key={span.firstColumn}>
-                    <StepRow {...span} style={tw`mt-1 max-h-20 min-h-11 flex-4`} />
-                    <LaneRow
-                        {...span}
-                        parameter={parameter}
-                        palette={padColors[pad.color]}
-                        style={tw`flex-5`}
-                    />
-                </Fragment>
-            ))}
+            <View role="group" aria-label="Steps" style={tw`flex-1`}>
+                {listRowSpans(padIndex, isWide).map((span) => (
+                    <Fragment key={span.firstColumn}>
+                        <StepRow {...span} style={tw`mt-1 max-h-20 min-h-11 flex-4`} />
+                        <LaneRow
+                            {...span}
+                            parameter={parameter}
+                            palette={padColors[pad.color]}
+                            style={tw`flex-5`}
+                        />
+                    </Fragment>
+                ))}
+            </View>
             <TextTabs
                 isCompact
                 label="Lane"

@@ -12,7 +12,7 @@ import { DEFAULT_SETTINGS, updateSettings, useSettingsStore } from '@/stores/set
 import { formatPercent } from '@/utils/formatLevels';
 import Constants from 'expo-constants';
 import { router } from 'expo-router';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { EditionSettings } from './EditionSettings';
 import { StorageUsage } from './StorageUsage';
 
@@ -42,12 +42,22 @@ export function SettingsScreen() {
                 onChange={(appearance) => updateSettings({ appearance })}
                 style={tw`mx-5 mb-2`}
             />
-            <ToggleRow
-                label="Haptics"
-                detail="Buttons give a light tap in the phone app"
-                value={settings.isHapticsEnabled}
-                onChange={(isHapticsEnabled) => updateSettings({ isHapticsEnabled })}
-            />
+            <SectionHeader title="Controls" />
+            {Platform.OS === 'web' ? (
+                <ToggleRow
+                    label="Pad keys"
+                    detail="Letter and number keys play pads"
+                    value={settings.arePadKeysEnabled}
+                    onChange={(arePadKeysEnabled) => updateSettings({ arePadKeysEnabled })}
+                />
+            ) : (
+                <ToggleRow
+                    label="Haptics"
+                    detail="Buttons give a light tap"
+                    value={settings.isHapticsEnabled}
+                    onChange={(isHapticsEnabled) => updateSettings({ isHapticsEnabled })}
+                />
+            )}
             <SectionHeader title="Audio" />
             <Fader
                 label="Metronome level"
@@ -58,7 +68,7 @@ export function SettingsScreen() {
                 defaultValue={DEFAULT_SETTINGS.metronomeLevel}
                 formatValue={formatPercent}
                 onChange={(metronomeLevel) => updateSettings({ metronomeLevel })}
-                style={tw`mx-5`}
+                style={tw`mx-5 mt-2`}
             />
             <LatencySettings />
             <SectionHeader title="Storage used" />

@@ -30,9 +30,9 @@ function SectionTile({ section, sectionIndex }: { section: Section; sectionIndex
                 aria-label={`${title}, ${section.name}`}
                 {...createToggleProps(isPlaying)}
                 onPress={() => launchSection(sectionIndex)}
-                style={tw`flex-1 flex-row items-center gap-2 self-stretch rounded-2xl pl-2.5`}>
+                style={tw`-mr-2 flex-1 flex-row items-center gap-2 self-stretch rounded-2xl pl-2.5`}>
                 <PadMap section={section} />
-                <View style={tw`-mr-2 flex-1`}>
+                <View style={tw`flex-1`}>
                     <AppText variant="label" numberOfLines={1} isCompact>
                         {section.name}
                     </AppText>
@@ -59,7 +59,7 @@ function SectionTile({ section, sectionIndex }: { section: Section; sectionIndex
 export function SectionGrid({ columnCount }: { columnCount: number }) {
     const { tw } = useTheme();
     const sections = useScene((scene) => scene.sections);
-    const cellStyle = [tw`h-18 p-1`, { width: `${100 / columnCount}%` as const }];
+    const cellStyle = [tw`min-h-18 p-1`, { width: `${100 / columnCount}%` as const }];
     return (
         <View style={tw`flex-row flex-wrap px-3`}>
             {sections.map((section, sectionIndex) => (
@@ -71,10 +71,11 @@ export function SectionGrid({ columnCount }: { columnCount: number }) {
                 <View style={cellStyle}>
                     <Button
                         label="New section"
+                        isCompact
                         icon="add"
                         variant="outline"
                         onPress={storeNewSection}
-                        style={tw`flex-1 rounded-2xl`}
+                        style={tw`grow rounded-2xl px-2`}
                     />
                 </View>
             )}

@@ -55,7 +55,7 @@ export function SongEntryRow({ entryIndex, sectionName, bars }: SongEntryRowProp
                 onPress={() => playSong(entryIndex)}
                 style={tw`min-h-14 flex-1 flex-row items-center gap-2.5 rounded-2xl pl-3.5 pr-1`}>
                 <Icon name="play" size={16} color={colors.secondary} />
-                <AppText weight="semibold" numberOfLines={1} style={tw`flex-1`}>
+                <AppText weight="semibold" numberOfLines={1} isCompact style={tw`flex-1`}>
                     {sectionName}
                 </AppText>
             </Touchable>

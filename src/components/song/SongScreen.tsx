@@ -32,9 +32,10 @@ function SongActions() {
     const { tw } = useTheme();
     const isEmpty = useScene((scene) => scene.song.length === 0);
     return (
-        <View style={tw`flex-row gap-2 px-4 py-3`}>
+        <View style={tw`flex-row gap-2 border-t border-raised px-4 py-3`}>
             <Button
                 label="Play song"
+                isCompact
                 icon="play"
                 disabled={isEmpty}
                 onPress={() => playSong(0)}
@@ -42,6 +43,7 @@ function SongActions() {
             />
             <Button
                 label="Export audio"
+                isCompact
                 icon="share-outline"
                 variant="secondary"
                 onPress={() => router.navigate('/export')}

@@ -10,10 +10,11 @@ interface BpmFieldProps {
     /** Called as soon as the text is a valid tempo, since iOS's number pad has no return key. */
     onChange: (bpm: number) => void;
     onSubmit?: () => void;
+    isProminent?: boolean;
     style?: StyleProp<ViewStyle>;
 }
 
-export function BpmField({ label, bpm, onChange, onSubmit, style }: BpmFieldProps) {
+export function BpmField({ label, bpm, onChange, onSubmit, isProminent, style }: BpmFieldProps) {
     // The typed text is shown until another control changes the tempo.
     const [draft, setDraft] = useState({ text: formatBpm(bpm), bpm });
     const text = draft.bpm === bpm ? draft.text : formatBpm(bpm);
@@ -28,6 +29,8 @@ export function BpmField({ label, bpm, onChange, onSubmit, style }: BpmFieldProp
     return (
         <TextField
             label={label}
+            isLabelHidden={isProminent}
+            isProminent={isProminent}
             value={text}
             inputMode="decimal"
             maxLength={6}

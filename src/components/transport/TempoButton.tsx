@@ -3,7 +3,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import { useSwipeGestures } from '@/contexts/SwipeContext';
 import { useGestureId } from '@/hooks/useGestureId';
 import { useTheme } from '@/hooks/useTheme';
-import { formatBpm } from '@/music/tempo';
+import { formatBpm, formatTempo } from '@/music/tempo';
 import { useScene } from '@/stores/sceneStore';
 import { setTempo, useIsTempoLocked } from '@/stores/transportStore';
 import { router } from 'expo-router';
@@ -39,7 +39,7 @@ export function TempoButton() {
         <GestureDetector gesture={drag}>
             <View collapsable={false}>
                 <Touchable
-                    aria-label={`Tempo, ${formatBpm(bpm)} BPM`}
+                    aria-label={`Tempo, ${formatTempo(bpm)}`}
                     disabled={isTempoLocked}
                     onPress={() => router.navigate('/tempo')}
                     style={tw`h-11 min-w-14 items-center justify-center rounded-l-full pl-2 pr-1`}>

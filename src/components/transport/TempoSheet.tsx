@@ -1,3 +1,4 @@
+import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Fader } from '@/components/ui/Fader';
 import { IconButton } from '@/components/ui/IconButton';
@@ -5,7 +6,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { useTheme } from '@/hooks/useTheme';
 import { DEFAULT_BPM } from '@/music/scene';
 import { applyChanges } from '@/music/sceneEdits';
-import { formatBpm } from '@/music/tempo';
+import { formatTempo } from '@/music/tempo';
 import { createGestureId } from '@/stores/gestureIds';
 import { editScene, type GestureId, useScene, useSceneStore } from '@/stores/sceneStore';
 import { setTempo } from '@/stores/transportStore';
@@ -31,39 +32,51 @@ export function TempoSheet() {
             title="Tempo"
             footer={<Button label="Done" variant="secondary" onPress={navigateBack} />}>
             <View style={tw`gap-4 px-5 pt-2`}>
-                <View style={tw`flex-row gap-2`}>
-                    <BpmField
-                        label="BPM"
-                        bpm={bpm}
-                        onChange={(typedBpm) => setTempo(typedBpm, typingGestureId)}
-                        onSubmit={navigateBack}
-                        style={tw`flex-1`}
-                    />
+                <View style={tw`flex-row gap-4`}>
                     <IconButton
                         variant="filled"
                         icon="remove"
                         label="Slower"
                         onPress={() => setTempo(Math.ceil(bpm) - 1)}
-                        style={tw`mt-7`}
+                        style={tw`mt-2.5`}
                     />
+                    <BpmField
+                        label="BPM"
+                        isProminent
+                        bpm={bpm}
+                        onChange={(typedBpm) => setTempo(typedBpm, typingGestureId)}
+                        onSubmit={navigateBack}
+                        style={tw`flex-1`}
+                    />
+
                     <IconButton
                         variant="filled"
                         icon="add"
                         label="Faster"
                         onPress={() => setTempo(Math.floor(bpm) + 1)}
-                        style={tw`mt-7`}
+                        style={tw`mt-2.5`}
                     />
                 </View>
-                <Fader
-                    label="Tempo"
-                    value={bpm}
-                    min={MIN_BPM}
-                    max={MAX_BPM}
-                    step={1}
-                    defaultValue={savedBpm}
-                    formatValue={(value) => `${formatBpm(value)} BPM`}
-                    onChange={setTempo}
-                />
+                <View>
+                    <Fader
+                        label="Tempo"
+                        isBare
+                        value={bpm}
+                        min={MIN_BPM}
+                        max={MAX_BPM}
+                        step={1}
+                        defaultValue={savedBpm}
+                        formatValue={formatTempo}
+                        onChange={setTempo}
+                    />
+                    <View aria-hidden style={tw`-mt-2 flex-row justify-between px-2.5`}>
+                        {[MIN_BPM, 'BPM', MAX_BPM].map((text) => (
+                            <AppText key={text} variant="caption" tone="secondary">
+                                {text}
+                            </AppText>
+                        ))}
+                    </View>
+                </View>
                 <Fader
                     label="Swing"
                     value={swing}

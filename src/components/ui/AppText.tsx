@@ -1,6 +1,7 @@
 import { FONT_FAMILIES } from '@/constants/fonts';
 import { useTheme } from '@/hooks/useTheme';
 import { Text, type TextProps } from 'react-native';
+import { scaleTextStyle } from './scaleTextStyle';
 
 const VARIANTS = {
     display: { fontSize: 36, lineHeight: 42, weight: 'bold' },
@@ -12,7 +13,7 @@ const VARIANTS = {
     caption: { fontSize: 12, lineHeight: 16, weight: 'semibold' },
 } as const;
 
-const MAX_FONT_SCALE = 2;
+export const MAX_FONT_SCALE = 2;
 const MAX_COMPACT_FONT_SCALE = 1.25;
 
 interface AppTextProps extends TextProps {
@@ -40,14 +41,16 @@ export function AppText({
     const { tw, colors } = useTheme();
     const { fontSize, lineHeight, weight: variantWeight } = VARIANTS[variant];
     const fontFamily = FONT_FAMILIES[weight ?? variantWeight];
+    const maxScale = isCompact ? MAX_COMPACT_FONT_SCALE : MAX_FONT_SCALE;
+    const textStyle = [
+        { fontFamily, fontSize, lineHeight, color: color ?? colors[tone] },
+        isTabular && tw`tabular-nums`,
+        style,
+    ];
     return (
         <Text
-            maxFontSizeMultiplier={isCompact ? MAX_COMPACT_FONT_SCALE : MAX_FONT_SCALE}
-            style={[
-                { fontFamily, fontSize, lineHeight, color: color ?? colors[tone] },
-                isTabular && tw`tabular-nums`,
-                style,
-            ]}
+            maxFontSizeMultiplier={maxScale}
+            style={scaleTextStyle(textStyle, textProps.allowFontScaling === false ? 1 : maxScale)}
             {...textProps}
         />
     );

@@ -21,6 +21,8 @@ interface ButtonProps extends TouchableProps {
     variant?: keyof typeof VARIANTS;
     size?: 'medium' | 'large';
     isLoading?: boolean;
+    /** Limits the system's text scaling, for a button in a bar or an instrument. */
+    isCompact?: boolean;
 }
 
 export function Button({
@@ -29,6 +31,7 @@ export function Button({
     variant = 'primary',
     size = 'medium',
     isLoading = false,
+    isCompact = false,
     disabled,
     style,
     ...touchableProps
@@ -53,6 +56,7 @@ export function Button({
             <AppText
                 variant={isLarge ? 'body' : 'label'}
                 weight="semibold"
+                isCompact={isCompact}
                 color={color}
                 style={tw`shrink text-center`}>
                 {label}

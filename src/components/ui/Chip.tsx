@@ -28,6 +28,7 @@ export function Chip({ label, icon, isSelected, palette, style, ...touchableProp
             <View
                 style={[
                     tw`min-h-9 flex-row items-center justify-center gap-1.5 rounded-full border border-line px-3.5`,
+                    icon && tw`pl-2.5 pr-3`,
                     isSelected && { backgroundColor: selectedFill, borderColor: selectedFill },
                 ]}>
                 {icon && <Icon name={icon} size={16} color={color} />}

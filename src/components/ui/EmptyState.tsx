@@ -1,6 +1,6 @@
 import { useTheme } from '@/hooks/useTheme';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { Icon, type IconName } from './Icon';
@@ -18,11 +18,13 @@ interface EmptyStateProps {
 export function EmptyState({ icon, title, message, action, children }: EmptyStateProps) {
     const { tw, colors } = useTheme();
     return (
-        <View style={tw`grow items-center justify-center gap-2 px-8 py-6`}>
+        <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={tw`grow items-center justify-center gap-2 px-8 py-6`}>
             <View style={tw`mb-2 h-20 w-20 items-center justify-center rounded-full bg-raised`}>
                 <Icon name={icon} size={36} color={colors.secondary} />
             </View>
-            <AppText variant="title" style={tw`text-center`}>
+            <AppText role="heading" aria-level={2} variant="title" style={tw`text-center`}>
                 {title}
             </AppText>
             {message ? (
@@ -32,6 +34,6 @@ export function EmptyState({ icon, title, message, action, children }: EmptyStat
             ) : null}
             {action && <Button variant="inverse" size="large" style={tw`mt-3`} {...action} />}
             {children}
-        </View>
+        </ScrollView>
     );
 }

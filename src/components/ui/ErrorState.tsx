@@ -1,3 +1,4 @@
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useTheme } from '@/hooks/useTheme';
 import { View } from 'react-native';
 import { EmptyState } from './EmptyState';
@@ -12,8 +13,9 @@ interface ErrorStateProps {
 
 export function ErrorState({ icon = 'alert-circle-outline', onRetry, ...text }: ErrorStateProps) {
     const { tw } = useTheme();
+    useAnnouncement(text.title);
     return (
-        <View role="alert" style={tw`grow`}>
+        <View role="alert" style={tw`shrink grow`}>
             <EmptyState
                 icon={icon}
                 action={onRetry && { label: 'Retry', onPress: onRetry }}

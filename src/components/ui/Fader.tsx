@@ -60,14 +60,8 @@ export function Fader({
                 ]}>
                 {!isVertical && !isBare && (
                     <View style={tw`-mb-1.5 flex-row justify-between gap-2`}>
-                        <AppText
-                            variant="label"
-                            tone="secondary"
-                            numberOfLines={1}
-                            style={tw`shrink`}>
-                            {props.label}
-                        </AppText>
-                        <AppText variant="label" isTabular>
+                        <AppText style={tw`shrink`}>{props.label}</AppText>
+                        <AppText tone="secondary" isTabular>
                             {valueText}
                         </AppText>
                     </View>

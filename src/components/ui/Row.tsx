@@ -45,12 +45,11 @@ export function Row({
     const contentStyle = [
         tw`min-h-14 flex-1 flex-row items-center gap-3 py-2 pl-5`,
         trailing ? tw`pr-2` : tw`pr-5`,
-        { outlineOffset: -2 },
     ];
     const content = (
         <>
             {leading ?? (icon && <Icon name={icon} color={color} />)}
-            <View style={tw`flex-1`}>
+            <View style={value ? tw`max-w-3/5` : tw`flex-1`}>
                 <AppText color={color} numberOfLines={2}>
                     {label}
                 </AppText>
@@ -61,7 +60,7 @@ export function Row({
                 ) : null}
             </View>
             {value ? (
-                <AppText tone="secondary" numberOfLines={1} isTabular style={tw`max-w-1/2`}>
+                <AppText tone="secondary" numberOfLines={1} isTabular style={tw`flex-1 text-right`}>
                     {value}
                 </AppText>
             ) : null}
@@ -81,7 +80,9 @@ export function Row({
                     {content}
                 </Touchable>
             ) : (
-                <View style={contentStyle}>{content}</View>
+                <View accessible style={contentStyle}>
+                    {content}
+                </View>
             )}
             {trailing && <View style={tw`flex-row items-center gap-1 pr-3`}>{trailing}</View>}
         </View>

@@ -1,3 +1,4 @@
+import { useDocumentTitle } from '@/hooks/useDocumentTitle';
 import { useTheme } from '@/hooks/useTheme';
 import { navigateBack } from '@/utils/navigation';
 import type { ReactNode } from 'react';
@@ -32,6 +33,7 @@ export function Screen({
     onBack = navigateBack,
 }: ScreenProps) {
     const { tw } = useTheme();
+    useDocumentTitle(title);
     return (
         <KeyboardAvoidingView role="main" behavior="padding" style={tw`flex-1 bg-ground`}>
             <SafeAreaView style={[tw`w-full flex-1 self-center`, !isFullWidth && tw`max-w-200`]}>
@@ -57,7 +59,7 @@ export function Screen({
                 ) : (
                     <View style={tw`flex-1`}>{children}</View>
                 )}
-                {footer && <View style={tw`gap-2 px-5 py-3`}>{footer}</View>}
+                {footer && <View style={tw`gap-2 border-t border-raised px-5 py-3`}>{footer}</View>}
             </SafeAreaView>
         </KeyboardAvoidingView>
     );

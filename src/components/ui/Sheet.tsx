@@ -1,3 +1,4 @@
+import { useDocumentTitle } from '@/hooks/useDocumentTitle';
 import { useLayout } from '@/hooks/useLayout';
 import { useTheme } from '@/hooks/useTheme';
 import { navigateBack } from '@/utils/navigation';
@@ -48,10 +49,11 @@ export function Sheet({
     onClose = navigateBack,
 }: SheetProps) {
     const { tw, colors } = useTheme();
-    const { isTablet } = useLayout();
+    const { isTablet, isShort } = useLayout();
     const insets = useSafeAreaInsets();
     const isFocused = useIsFocused();
     const offset = useSharedValue(ENTRY_OFFSET);
+    useDocumentTitle(title);
 
     useEffect(() => offset.set(withTiming(0, SETTLE_TIMING)), [offset]);
 
@@ -81,7 +83,13 @@ export function Sheet({
                 },
             ]}>
             <Scrim onPress={onClose} />
-            <Animated.View style={[tw`w-full max-w-140 shrink`, isTablet && tw`mb-6`, offsetStyle]}>
+            <Animated.View
+                style={[
+                    tw`w-full shrink`,
+                    isShort ? tw`max-w-180` : tw`max-w-140`,
+                    isTablet && tw`mb-6`,
+                    offsetStyle,
+                ]}>
                 <ModalPanel
                     label={title}
                     isActive={isFocused}
@@ -99,6 +107,8 @@ export function Sheet({
                                     role="heading"
                                     variant="heading"
                                     numberOfLines={1}
+                                    ellipsizeMode="middle"
+                                    isCompact
                                     style={tw`flex-1 text-center`}>
                                     {title}
                                 </AppText>
@@ -121,7 +131,9 @@ export function Sheet({
                     ) : (
                         children
                     )}
-                    {footer && <View style={tw`gap-2 px-5 pb-4 pt-2`}>{footer}</View>}
+                    {footer && (
+                        <View style={tw`gap-2 border-t border-raised px-5 py-3`}>{footer}</View>
+                    )}
                 </ModalPanel>
             </Animated.View>
         </KeyboardAvoidingView>

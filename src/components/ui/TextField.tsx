@@ -1,14 +1,25 @@
 import { FONT_FAMILIES } from '@/constants/fonts';
 import { useTheme } from '@/hooks/useTheme';
 import { type StyleProp, TextInput, type TextInputProps, View, type ViewStyle } from 'react-native';
-import { AppText } from './AppText';
+import { AlertText } from './AlertText';
+import { AppText, MAX_FONT_SCALE } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { pointerStyles } from './pointerStyles';
+import { scaleTextStyle } from './scaleTextStyle';
+
+const TEXT_STYLE = { fontFamily: FONT_FAMILIES.medium, fontSize: 16 };
+const PROMINENT_TEXT_STYLE = {
+    fontFamily: FONT_FAMILIES.bold,
+    fontSize: 36,
+    textAlign: 'center',
+} as const;
 
 interface TextFieldProps extends Omit<TextInputProps, 'style'> {
     label: string;
     /** Keeps `label` for screen readers only, as in a search field. */
     isLabelHidden?: boolean;
+    /** Large and centred, for a number that is the subject of its sheet. */
+    isProminent?: boolean;
     icon?: IconName;
     error?: string | null;
     style?: StyleProp<ViewStyle>;
@@ -17,12 +28,19 @@ interface TextFieldProps extends Omit<TextInputProps, 'style'> {
 export function TextField({
     label,
     isLabelHidden = false,
+    isProminent = false,
     icon,
     error,
     style,
     ...inputProps
 }: TextFieldProps) {
     const { tw, colors, scheme } = useTheme();
+    const inputStyle = [
+        tw`min-h-12 rounded-xl border bg-raised px-4 py-2 text-primary`,
+        error ? tw`border-accent-text` : tw`border-raised`,
+        icon && tw`pl-11`,
+        isProminent ? PROMINENT_TEXT_STYLE : TEXT_STYLE,
+    ];
     return (
         <View style={[tw`gap-1.5`, style]}>
             {!isLabelHidden && (
@@ -37,12 +55,8 @@ export function TextField({
                     keyboardAppearance={scheme}
                     placeholderTextColor={colors.secondary}
                     cursorColor={colors.accentText}
-                    style={[
-                        tw`min-h-12 rounded-xl border bg-raised px-4 py-2 text-primary`,
-                        error ? tw`border-accent-text` : tw`border-raised`,
-                        icon && tw`pl-11`,
-                        { fontFamily: FONT_FAMILIES.medium, fontSize: 16 },
-                    ]}
+                    maxFontSizeMultiplier={MAX_FONT_SCALE}
+                    style={scaleTextStyle(inputStyle, MAX_FONT_SCALE)}
                     {...inputProps}
                 />
                 {icon && (
@@ -51,11 +65,7 @@ export function TextField({
                     </View>
                 )}
             </View>
-            {error ? (
-                <AppText role="alert" variant="detail" tone="accentText">
-                    {error}
-                </AppText>
-            ) : null}
+            {error ? <AlertText message={error} /> : null}
         </View>
     );
 }

@@ -39,7 +39,7 @@ export function TextTabs<Value>({
                             aria-selected={isSelected}
                             onPress={() => onChange(option.value)}
                             style={[
-                                tw`min-h-11 justify-end gap-2`,
+                                tw`min-h-11 min-w-11 justify-end gap-2 rounded-xl`,
                                 isCompact ? tw`grow px-1.25 pb-1` : tw`px-2.5`,
                             ]}>
                             <AppText

@@ -1,5 +1,5 @@
 import { useTheme } from '@/hooks/useTheme';
-import { createActivationProps } from '@/utils/inputProps';
+import { createActivationProps, SKIP_TAB_PROPS } from '@/utils/inputProps';
 import { useState } from 'react';
 import { View, type ViewProps } from 'react-native';
 import { Gesture, GestureDetector, PointerType } from 'react-native-gesture-handler';
@@ -30,7 +30,7 @@ export function Touchable({
     style,
     ...viewProps
 }: TouchableProps) {
-    const { tw, colors } = useTheme();
+    const { tw } = useTheme();
     const [isPressed, setIsPressed] = useState(false);
 
     // Keys are left to createActivationProps, which also stops them from reaching the shortcuts.
@@ -60,6 +60,10 @@ export function Touchable({
         onPressIn?.();
         onPress?.();
     });
+    // A group of radios or tabs is one tab stop, and arrow keys move within it.
+    const isUnselectedOption =
+        (role === 'radio' && !viewProps['aria-checked']) ||
+        (role === 'tab' && !viewProps['aria-selected']);
 
     return (
         <GestureDetector
@@ -70,9 +74,10 @@ export function Touchable({
                 role={role}
                 aria-disabled={disabled}
                 {...(disabled ? null : activationProps)}
+                {...(isUnselectedOption && SKIP_TAB_PROPS)}
                 {...viewProps}
                 style={[
-                    { outlineColor: colors.primary, cursor: disabled ? 'auto' : 'pointer' },
+                    { cursor: disabled ? 'auto' : 'pointer' },
                     style,
                     isPressed && tw`opacity-60`,
                     disabled && tw`opacity-40`,

@@ -1,16 +1,24 @@
 import { createKeyProps } from '@/utils/inputProps';
 import { Platform, type ViewProps } from 'react-native';
 
-type Axis = 'x' | 'y';
+const PAGE_STEP_COUNT = 10;
 
-const KEY_ADJUSTMENTS: Record<string, [stepCount: number, axis: Axis] | undefined> = {
-    ArrowRight: [1, 'x'],
-    ArrowLeft: [-1, 'x'],
-    ArrowUp: [1, 'y'],
-    ArrowDown: [-1, 'y'],
-    PageUp: [10, 'y'],
-    PageDown: [-10, 'y'],
+const KEY_STEP_COUNTS: Record<string, number | undefined> = {
+    ArrowRight: 1,
+    ArrowLeft: -1,
+    ArrowUp: 1,
+    ArrowDown: -1,
+    PageUp: PAGE_STEP_COUNT,
+    PageDown: -PAGE_STEP_COUNT,
 };
+
+/** The first two are a screen reader's swipes. Those with a label are in its actions menu. */
+const STEP_ACTIONS = [
+    { action: { name: 'increment' }, stepCount: 1 },
+    { action: { name: 'decrement' }, stepCount: -1 },
+    { action: { name: 'pageUp', label: 'Increase a lot' }, stepCount: PAGE_STEP_COUNT },
+    { action: { name: 'pageDown', label: 'Decrease a lot' }, stepCount: -PAGE_STEP_COUNT },
+];
 
 // iOS derives its adjustable trait only from `accessibilityRole`, and `role` would override that.
 const ROLE_PROPS: ViewProps =
@@ -24,8 +32,8 @@ interface AdjustableOptions {
     valueText: string;
     /** The value's position in its range, from 0 to 1. */
     fraction: number;
-    /** `stepCount` is signed. `axis` is that of the arrow key, and 'y' for a screen reader. */
-    onAdjust: (stepCount: number, axis: Axis) => void;
+    /** `stepCount` is signed. */
+    onAdjust: (stepCount: number) => void;
     onReset?: () => void;
     disabled?: boolean;
 }
@@ -54,17 +62,17 @@ export function createAdjustableProps({
     return {
         ...valueProps,
         accessibilityActions: [
-            { name: 'increment' },
-            { name: 'decrement' },
+            ...STEP_ACTIONS.map(({ action }) => action),
             ...(onReset ? [{ name: 'reset', label: 'Reset' }] : []),
         ],
         onAccessibilityAction: ({ nativeEvent: { actionName } }) => {
-            if (actionName === 'reset') onReset?.();
-            else onAdjust(actionName === 'increment' ? 1 : -1, 'y');
+            const step = STEP_ACTIONS.find(({ action }) => action.name === actionName);
+            if (step) onAdjust(step.stepCount);
+            else onReset?.();
         },
         ...createKeyProps((key) => {
-            const adjustment = KEY_ADJUSTMENTS[key];
-            if (adjustment) onAdjust(...adjustment);
+            const stepCount = KEY_STEP_COUNTS[key];
+            if (stepCount) onAdjust(stepCount);
             else if (onReset && RESET_KEYS.includes(key)) onReset();
             else return false;
             return true;

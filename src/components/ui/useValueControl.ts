@@ -30,6 +30,8 @@ export interface ValueControlProps extends ValueRange {
     keyStep?: number;
     /** Returns the value with its unit. */
     formatValue: (value: number) => string;
+    /** For screen readers, where `formatValue` abbreviates. */
+    formatSpokenValue?: (value: number) => string;
     /** Pass `gestureId` to `editScene`, which then adds one undo entry per drag. */
     onChange: (value: number, gestureId: GestureId | null) => void;
     /** Called after a drag, key press or reset. */
@@ -102,7 +104,7 @@ export function useValueControl(props: ValueControlProps, { axis, travel }: Drag
         gesture: Gesture.Race(pan, createResetGesture(resetValue).enabled(!disabled)),
         adjustableProps: createAdjustableProps({
             label: props.spokenLabel ?? props.label,
-            valueText,
+            valueText: props.formatSpokenValue?.(value) ?? valueText,
             fraction: valueFraction,
             disabled,
             onAdjust: (stepCount) =>

@@ -1,3 +1,4 @@
+import { AlertText } from '@/components/ui/AlertText';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { useLayout } from '@/hooks/useLayout';
@@ -32,13 +33,11 @@ function StoreButtons() {
     return (
         <>
             {result && (
-                <AppText
-                    role="alert"
-                    variant="detail"
-                    tone={result.isError ? 'accentText' : 'primary'}
-                    style={tw`text-center`}>
-                    {result.message}
-                </AppText>
+                <AlertText
+                    message={result.message}
+                    isError={result.isError}
+                    style={tw`text-center`}
+                />
             )}
             <View style={isShort ? tw`flex-row-reverse gap-2` : tw`gap-1`}>
                 <Button
