@@ -7,22 +7,28 @@ import { pathToFileURL } from 'node:url';
 /** A FileStore over `rootDirectory`, for scripts and tests. */
 export function createNodeFileStore(rootDirectory: string): FileStore {
     const resolvePath = (...segments: string[]) => join(rootDirectory, ...segments);
+
+    async function listFileNames(directoryPath: string): Promise<string[]> {
+        if (!existsSync(resolvePath(directoryPath))) return [];
+        const entries = await fs.readdir(resolvePath(directoryPath), { withFileTypes: true });
+        return entries.filter((entry) => entry.isFile()).map(({ name }) => name);
+    }
+
     return {
         resolveUri: (path) => pathToFileURL(resolvePath(path)).href,
         async createDirectory(path) {
             await fs.mkdir(resolvePath(path), { recursive: true });
         },
         async listFiles(directoryPath) {
-            if (!existsSync(resolvePath(directoryPath))) return [];
-            const entries = await fs.readdir(resolvePath(directoryPath), { withFileTypes: true });
-            const files = entries.filter((entry) => entry.isFile());
+            const names = await listFileNames(directoryPath);
             return Promise.all(
-                files.map(async ({ name }) => ({
+                names.map(async (name) => ({
                     name,
                     sizeBytes: (await fs.stat(resolvePath(directoryPath, name))).size,
                 })),
             );
         },
+        listFileNames,
         hasFile: async (path) => existsSync(resolvePath(path)),
         readText: (path) => fs.readFile(resolvePath(path), 'utf8'),
         writeText: (path, text) => fs.writeFile(resolvePath(path), text),

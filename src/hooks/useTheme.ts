@@ -1,7 +1,8 @@
 import { type ColorScheme, PAD_PALETTES, THEME_COLORS } from '@/constants/theme';
-import { useSetting } from '@/stores/settingsStore';
-import { useColorScheme } from 'react-native';
+import { getSetting, useSettingsStore } from '@/stores/settingsStore';
+import { Appearance } from 'react-native';
 import { create } from 'twrnc';
+import { create as createStore } from 'zustand';
 
 function createTheme(scheme: ColorScheme) {
     const colors = THEME_COLORS[scheme];
@@ -14,8 +15,18 @@ function createTheme(scheme: ColorScheme) {
 // One twrnc instance per scheme: the React Compiler memoizes styles by the identity of `tw`.
 const THEMES = { dark: createTheme('dark'), light: createTheme('light') };
 
-export function useTheme() {
-    const appearance = useSetting('appearance');
-    const systemScheme = useColorScheme() === 'light' ? 'light' : 'dark';
+function chooseTheme() {
+    const appearance = getSetting('appearance');
+    const systemScheme = Appearance.getColorScheme() === 'light' ? 'light' : 'dark';
     return THEMES[appearance === 'system' ? systemScheme : appearance];
+}
+
+// Nearly every component reads the theme, and useColorScheme() would add a system listener for each.
+const useThemeStore = createStore(chooseTheme);
+const updateTheme = () => useThemeStore.setState(chooseTheme(), true);
+useSettingsStore.subscribe(updateTheme);
+Appearance.addChangeListener(updateTheme);
+
+export function useTheme() {
+    return useThemeStore();
 }

@@ -87,7 +87,9 @@ const NUDGE: StepParameter = {
         percent < 0 ? `−${-percent}%` : `${percent > 0 ? '+' : ''}${percent}%`,
 };
 
-export function createNoteParameter({ keyboardMode }: Pad): StepParameter {
+type PadSound = Pick<Pad, 'sample' | 'keyboardMode'>;
+
+export function createNoteParameter({ keyboardMode }: PadSound): StepParameter {
     return {
         id: 'note',
         label: 'Note',
@@ -103,7 +105,7 @@ export function createNoteParameter({ keyboardMode }: Pad): StepParameter {
 }
 
 /** The value is the slice's number, counted from 1; 0 is the whole sample. */
-function createSliceParameter({ sample }: Pad): StepParameter {
+function createSliceParameter({ sample }: PadSound): StepParameter {
     const slices = sample?.slices ?? [];
     return {
         id: 'slice',
@@ -120,7 +122,7 @@ function createSliceParameter({ sample }: Pad): StepParameter {
 }
 
 /** Slice is listed only for a sliced sample. */
-export function listStepParameters(pad: Pad): StepParameter[] {
+export function listStepParameters(pad: PadSound): StepParameter[] {
     return [
         VELOCITY,
         ACCENT,

@@ -23,13 +23,14 @@ export async function startApp(): Promise<void> {
     const state = useStartupState.getState();
     if (state === 'starting' || state === 'ready') return;
     useStartupState.setState('starting');
+    // The audio device and the engine start while the scene is read.
+    if (state === 'idle') startAudioLifecycle();
     try {
         await startScenes();
     } catch (error) {
         console.error(error);
         return useStartupState.setState('failed');
     }
-    startAudioLifecycle();
     startEngineSync();
     startStepRecording();
     useStartupState.setState('ready');

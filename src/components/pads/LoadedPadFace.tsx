@@ -49,6 +49,9 @@ export function LoadedPadFace({ padIndex, pad, state, width, height }: LoadedPad
         return { opacity: state === 'queued' ? 0.35 * pulse : 0.7 + 0.3 * pulse };
     });
 
+    // The grid is invisible until it is measured, and then renders every face again.
+    if (width === 0) return null;
+
     const palette = padColors[pad.color];
     const isPending = state === 'queued' || state === 'stopping';
     const faceProps = {

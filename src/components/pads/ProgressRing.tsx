@@ -5,6 +5,8 @@ import { Circle } from 'react-native-svg';
 const AnimatedCircle = Animated.createAnimatedComponent(Circle);
 /** Appended to a `#RRGGBB` colour. */
 const TRACK_ALPHA = '38';
+/** In points. Each change redraws the whole SVG, so a slow ring skips the frames in between. */
+const ARC_STEP = 0.5;
 
 interface ProgressRingProps {
     size: number;
@@ -19,7 +21,8 @@ export function ProgressRing({ size, color, progress }: ProgressRingProps) {
     const radius = (size - strokeWidth) / 2;
     const circumference = 2 * Math.PI * radius;
     const arcProps = useAnimatedProps(() => ({
-        strokeDashoffset: circumference * (1 - progress.get()),
+        strokeDashoffset:
+            circumference - ARC_STEP * Math.floor((circumference * progress.get()) / ARC_STEP),
     }));
 
     return (

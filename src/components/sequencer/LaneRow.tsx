@@ -9,6 +9,7 @@ import type { StepAddress } from '@/music/tracks';
 import { offsetStepValue, setStepValue, usePattern } from '@/stores/sequencerStore';
 import { convertValueToFraction } from '@/utils/valueRange';
 import { ROOT_NOTE } from '@engine/protocol/limits';
+import { memo } from 'react';
 import { type StyleProp, View, type ViewStyle } from 'react-native';
 import { PagedRow, type RowSpan } from './PagedRow';
 import { beginLaneStroke } from './strokes';
@@ -66,6 +67,25 @@ function LaneBar({
     );
 }
 
+/** `value` is null if the step is off. */
+const LaneCell = memo(function LaneCell({
+    value,
+    ...barProps
+}: LaneProps & StepAddress & { value: number | null }) {
+    const { tw } = useTheme();
+    return (
+        <View style={tw`flex-1`}>
+            <View
+                style={[
+                    tw`absolute inset-0.5 overflow-hidden rounded-lg`,
+                    value === null ? tw`border border-surface` : tw`bg-surface`,
+                ]}>
+                {value !== null && <LaneBar {...barProps} value={value} />}
+            </View>
+        </View>
+    );
+});
+
 /** One value per step, as bars under a row of steps. */
 export function LaneRow({
     parameter,
@@ -77,27 +97,17 @@ export function LaneRow({
     const pattern = usePattern(padIndex);
 
     const renderCell = (stepIndex: number) => {
+        if (stepIndex >= pattern.length) return <View key={stepIndex} style={tw`flex-1`} />;
         const step = getStep(pattern, stepIndex);
         return (
-            <View key={stepIndex} style={tw`flex-1`}>
-                {stepIndex < pattern.length && (
-                    <View
-                        style={[
-                            tw`absolute inset-0.5 overflow-hidden rounded-lg`,
-                            step.on ? tw`bg-surface` : tw`border border-surface`,
-                        ]}>
-                        {step.on && (
-                            <LaneBar
-                                padIndex={padIndex}
-                                stepIndex={stepIndex}
-                                parameter={parameter}
-                                palette={palette}
-                                value={parameter.getValue(step)}
-                            />
-                        )}
-                    </View>
-                )}
-            </View>
+            <LaneCell
+                key={stepIndex}
+                padIndex={padIndex}
+                stepIndex={stepIndex}
+                parameter={parameter}
+                palette={palette}
+                value={step.on ? parameter.getValue(step) : null}
+            />
         );
     };
     return (

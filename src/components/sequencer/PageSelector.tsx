@@ -2,16 +2,17 @@ import { Chip } from '@/components/ui/Chip';
 import { usePadIdentity } from '@/hooks/usePadIdentity';
 import { useTheme } from '@/hooks/useTheme';
 import { hasStepsOnPage, MAX_PAGE_COUNT, STEPS_PER_PAGE } from '@/music/patternEdits';
-import { showPage, usePattern, useSequencerStore } from '@/stores/sequencerStore';
+import { showPage, useSequencerStore } from '@/stores/sequencerStore';
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { MarkedSegment } from './MarkedSegment';
+import { usePatternValue } from './usePatternValue';
 import { useVisiblePage } from './useVisiblePage';
 
 function PageSegment({ padIndex, pageIndex }: { padIndex: number; pageIndex: number }) {
     const { tw, colors } = useTheme();
     const markerColor = usePadIdentity(padIndex).palette.text;
-    const isFilled = hasStepsOnPage(usePattern(padIndex), pageIndex);
+    const isFilled = usePatternValue(padIndex, (pattern) => hasStepsOnPage(pattern, pageIndex));
     const { pageCount, selectedPageIndex, visiblePageIndex, playheadIndex } =
         useVisiblePage(padIndex);
     const highlightStyle = useAnimatedStyle(() => {
@@ -39,7 +40,7 @@ function PageSegment({ padIndex, pageIndex }: { padIndex: number; pageIndex: num
 export function PageSelector({ padIndex }: { padIndex: number }) {
     const { tw } = useTheme();
     const isFollowing = useSequencerStore((state) => state.isFollowing);
-    const hasPages = usePattern(padIndex).length > STEPS_PER_PAGE;
+    const hasPages = usePatternValue(padIndex, ({ length }) => length > STEPS_PER_PAGE);
     return (
         <View style={tw`flex-row items-center`}>
             <View role="radiogroup" aria-label="Page" style={tw`flex-row rounded-full bg-surface`}>

@@ -1,10 +1,11 @@
 import { useMeasuredSize } from '@/hooks/useMeasuredSize';
 import { useTheme } from '@/hooks/useTheme';
 import { STEPS_PER_PAGE } from '@/music/patternEdits';
+import { readStatusValue } from '@/services/audio/engine';
 import type { GestureId } from '@/stores/sceneStore';
 import { pointerStyles } from '@/components/ui/pointerStyles';
 import { clampValue } from '@/utils/valueRange';
-import type { ReactNode } from 'react';
+import { type ReactNode, useDeferredValue, useState } from 'react';
 import { type StyleProp, View, type ViewStyle } from 'react-native';
 import { GestureDetector, type TouchData } from 'react-native-gesture-handler';
 import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
@@ -66,8 +67,14 @@ export function PagedRow({
 }: PagedRowProps) {
     const { tw } = useTheme();
     const { width, height, onLayout } = useMeasuredSize();
-    const { pageCount, visiblePageIndex, playheadIndex } = useVisiblePage(padIndex);
+    const { pageCount, selectedPageIndex, visiblePageIndex, playheadIndex } =
+        useVisiblePage(padIndex);
     const columnWidth = width / columnCount;
+
+    // The first render has only the pages that may be visible. The rest follow in the background.
+    const isFirstRender = useDeferredValue(false, true);
+    const [initialStepIndex] = useState(() => readStatusValue('padStepIndex', padIndex));
+    const initialPageIndexes = [selectedPageIndex, Math.floor(initialStepIndex / STEPS_PER_PAGE)];
 
     const gesture = useStrokeGesture((firstTouch, gestureId) => {
         const firstStepIndex = visiblePageIndex.get() * STEPS_PER_PAGE + firstColumn;
@@ -93,9 +100,10 @@ export function PagedRow({
             <View onLayout={onLayout} style={style}>
                 {Array.from({ length: pageCount }, (_, pageIndex) => (
                     <Page key={pageIndex} pageIndex={pageIndex} visiblePageIndex={visiblePageIndex}>
-                        {Array.from({ length: columnCount }, (_, column) =>
-                            renderCell(pageIndex * STEPS_PER_PAGE + firstColumn + column),
-                        )}
+                        {(!isFirstRender || initialPageIndexes.includes(pageIndex)) &&
+                            Array.from({ length: columnCount }, (_, column) =>
+                                renderCell(pageIndex * STEPS_PER_PAGE + firstColumn + column),
+                            )}
                     </Page>
                 ))}
                 {playheadStyle && (

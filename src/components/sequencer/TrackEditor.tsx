@@ -1,4 +1,5 @@
 import { TextTabs } from '@/components/ui/TextTabs';
+import { usePadIdentity } from '@/hooks/usePadIdentity';
 import { useTheme } from '@/hooks/useTheme';
 import { listStepParameters } from '@/music/stepParameters';
 import { useScene } from '@/stores/sceneStore';
@@ -21,12 +22,14 @@ interface TrackEditorProps {
 
 /** One track: its variations and pages, its steps, and a lane of values under them. */
 export function TrackEditor({ padIndex, isWide }: TrackEditorProps) {
-    const { tw, padColors } = useTheme();
-    const pad = useScene((scene) => scene.pads[padIndex]);
+    const { tw } = useTheme();
+    const { palette } = usePadIdentity(padIndex);
+    const sample = useScene((scene) => scene.pads[padIndex].sample);
+    const keyboardMode = useScene((scene) => scene.pads[padIndex].keyboardMode);
     const laneId = useSequencerStore((state) => state.laneId);
-    if (!pad.sample) return <EmptyTrack padIndex={padIndex} />;
+    if (!sample) return <EmptyTrack padIndex={padIndex} />;
 
-    const parameters = listStepParameters(pad);
+    const parameters = listStepParameters({ sample, keyboardMode });
     const parameter = parameters.find(({ id }) => id === laneId) ?? parameters[0];
     const toolbarStyle = tw`flex-row items-center justify-between gap-1.5`;
     return (
@@ -48,7 +51,7 @@ export function TrackEditor({ padIndex, isWide }: TrackEditorProps) {
                         <LaneRow
                             {...span}
                             parameter={parameter}
-                            palette={padColors[pad.color]}
+                            palette={palette}
                             style={tw`flex-5`}
                         />
                     </Fragment>

@@ -1,21 +1,24 @@
 import { Chip } from '@/components/ui/Chip';
 import { useStatusState } from '@/hooks/useEngineStatus';
+import { usePadIdentity } from '@/hooks/usePadIdentity';
 import { useTheme } from '@/hooks/useTheme';
 import { hasSteps, VARIATION_NAMES } from '@/music/pattern';
 import { useScene } from '@/stores/sceneStore';
 import { switchVariation, useSequencerStore } from '@/stores/sequencerStore';
 import { View } from 'react-native';
+import { useShallow } from 'zustand/react/shallow';
 import { MarkedSegment } from './MarkedSegment';
 
 /** The playing variation is filled. A queued one is outlined until the pattern ends. */
 export function VariationSelector({ padIndex }: { padIndex: number }) {
-    const { tw, colors, padColors } = useTheme();
-    const pad = useScene((scene) => scene.pads[padIndex]);
+    const { tw, colors } = useTheme();
+    const { palette } = usePadIdentity(padIndex);
+    const selectedIndex = useScene((scene) => scene.pads[padIndex].variationIndex);
+    const areFilled = useScene(useShallow((scene) => scene.pads[padIndex].patterns.map(hasSteps)));
     const areTracksLinked = useSequencerStore((state) => state.areTracksLinked);
     const isClockRunning = useStatusState('isPlaying') === 1;
     const engineIndex = useStatusState('padVariationIndex', padIndex);
-    const playingIndex = isClockRunning ? engineIndex : pad.variationIndex;
-    const palette = padColors[pad.color];
+    const playingIndex = isClockRunning ? engineIndex : selectedIndex;
 
     return (
         <View style={tw`flex-row items-center`}>
@@ -25,14 +28,14 @@ export function VariationSelector({ padIndex }: { padIndex: number }) {
                 style={tw`flex-row rounded-full bg-surface`}>
                 {VARIATION_NAMES.map((name, index) => {
                     const isPlaying = index === playingIndex;
-                    const isQueued = index === pad.variationIndex && !isPlaying;
-                    const isFilled = hasSteps(pad.patterns[index]);
+                    const isQueued = index === selectedIndex && !isPlaying;
+                    const isFilled = areFilled[index];
                     const markerColor = isPlaying ? palette.onLit : palette.text;
                     return (
                         <MarkedSegment
                             key={name}
                             aria-label={`Variation ${name}, ${isFilled ? 'has steps' : 'empty'}${isQueued ? ', queued' : ''}`}
-                            aria-checked={index === pad.variationIndex}
+                            aria-checked={index === selectedIndex}
                             text={name}
                             textColor={isPlaying ? palette.onLit : colors.primary}
                             markerColor={isFilled ? markerColor : null}

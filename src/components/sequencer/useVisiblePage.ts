@@ -1,20 +1,21 @@
 import { getStatusSharedValue } from '@/hooks/useEngineStatus';
 import { countPages, STEPS_PER_PAGE } from '@/music/patternEdits';
 import { useScene } from '@/stores/sceneStore';
-import { usePattern, useSequencerStore } from '@/stores/sequencerStore';
+import { useSequencerStore } from '@/stores/sequencerStore';
 import {
     makeMutable,
     useAnimatedReaction,
     useDerivedValue,
     useSharedValue,
 } from 'react-native-reanimated';
+import { usePatternValue } from './usePatternValue';
 
 /** The number of fingers on steps and lanes. Pages never turn under a finger. */
 export const strokeCount = makeMutable(0);
 
 /** A track's playhead (-1 when hidden) and visible page. Both change without a React render. */
 export function useVisiblePage(padIndex: number) {
-    const pageCount = countPages(usePattern(padIndex));
+    const pageCount = usePatternValue(padIndex, countPages);
     const variationIndex = useScene((scene) => scene.pads[padIndex].variationIndex);
     const selectedPageIndex = useSequencerStore((state) => state.pageIndex % pageCount);
     const isFollowing = useSequencerStore((state) => state.isFollowing);

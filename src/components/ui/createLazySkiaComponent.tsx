@@ -1,6 +1,7 @@
 import { useTheme } from '@/hooks/useTheme';
-import { type ComponentType, lazy, Suspense } from 'react';
+import { type ComponentType, createElement, useEffect } from 'react';
 import { View } from 'react-native';
+import { create } from 'zustand';
 import { AppText } from './AppText';
 import { loadSkia } from './loadSkia';
 import { pointerStyles } from './pointerStyles';
@@ -29,20 +30,23 @@ function LoadFailure() {
 export function createLazySkiaComponent<Props extends object>(
     importComponent: () => Promise<{ default: ComponentType<Props> }>,
 ): ComponentType<Props> {
-    // A rejection would replace the whole screen, the rack's pads included, with CrashScreen.
-    const Component = lazy<ComponentType<Props>>(() =>
-        loadSkia()
+    // Not React.lazy: Suspense holds back content until 300 ms after it has shown its fallback.
+    const useLoadedComponent = create<{ component?: ComponentType<Props> }>(() => ({}));
+    let pendingLoad: Promise<void> | undefined;
+
+    function loadComponent() {
+        pendingLoad ??= loadSkia()
             .then(importComponent)
             .catch((error) => {
                 console.warn('A Skia component failed to load', error);
                 return { default: LoadFailure };
-            }),
-    );
+            })
+            .then((module) => useLoadedComponent.setState({ component: module.default }));
+    }
+
     return function LazySkiaComponent(props: Props) {
-        return (
-            <Suspense>
-                <Component {...props} />
-            </Suspense>
-        );
+        const { component } = useLoadedComponent();
+        useEffect(() => loadComponent(), []);
+        return component ? createElement(component, props) : null;
     };
 }

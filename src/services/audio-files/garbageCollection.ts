@@ -42,11 +42,11 @@ export async function suspendAudioCollection<T>(task: () => Promise<T>): Promise
 }
 
 async function listUnusedHashes(): Promise<string[]> {
-    const files = await getServices().fileStore.listFiles(AUDIO_DIRECTORY);
+    const fileNames = await getServices().fileStore.listFileNames(AUDIO_DIRECTORY);
     const hashLists = await Promise.all([...audioUsers.values()].map((listHashes) => listHashes()));
     const usedHashes = new Set([...hashLists.flat(), ...retainedHashes]);
-    return files
-        .flatMap((file) => parseAudioFileName(file.name) ?? [])
+    return fileNames
+        .flatMap((fileName) => parseAudioFileName(fileName) ?? [])
         .filter((hash) => !usedHashes.has(hash));
 }
 

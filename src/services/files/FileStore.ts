@@ -13,6 +13,8 @@ export interface FileStore {
     createDirectory(path: string): Promise<void>;
     /** Returns no entries if the directory is missing. */
     listFiles(directoryPath: string): Promise<FileEntry[]>;
+    /** As listFiles(), without a storage call for each file's size. */
+    listFileNames(directoryPath: string): Promise<string[]>;
     hasFile(path: string): Promise<boolean>;
     readText(path: string): Promise<string>;
     /** Not atomic: a kill or a full disk can leave the file truncated. */

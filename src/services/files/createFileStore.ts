@@ -11,6 +11,11 @@ function getDirectory(path: string): Directory {
     return new Directory(Paths.document, path);
 }
 
+function listDirectoryFiles(path: string): File[] {
+    const directory = getDirectory(path);
+    return directory.exists ? directory.list().filter((entry) => entry instanceof File) : [];
+}
+
 /** Native write errors carry only a localized message, so free space identifies a full disk. */
 async function runWrite(write: () => void | Promise<void>): Promise<void> {
     try {
@@ -40,14 +45,13 @@ export function createFileStore(): FileStore {
                 const directory = getDirectory(path);
                 if (!directory.exists) directory.create({ intermediates: true });
             }),
-        async listFiles(directoryPath) {
-            const directory = getDirectory(directoryPath);
-            if (!directory.exists) return [];
-            return directory
-                .list()
-                .filter((entry) => entry instanceof File)
-                .map((file) => ({ name: file.name, sizeBytes: file.size }));
-        },
+        listFiles: async (directoryPath) =>
+            listDirectoryFiles(directoryPath).map((file) => ({
+                name: file.name,
+                sizeBytes: file.size,
+            })),
+        listFileNames: async (directoryPath) =>
+            listDirectoryFiles(directoryPath).map((file) => file.name),
         hasFile: async (path) => getFile(path).exists,
         readText: (path) => getFile(path).text(),
         writeText: (path, text) => runWrite(() => getFile(path).write(text)),

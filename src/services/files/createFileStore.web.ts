@@ -21,15 +21,20 @@ function throwWriteError(error: Error): never {
     throw error.name === 'QuotaExceededError' ? new StorageFullError() : error;
 }
 
-async function listFiles(directoryPath: string): Promise<FileEntry[]> {
+async function listFileHandles(directoryPath: string): Promise<FileSystemFileHandle[]> {
     const directory = await catchNotFound(getDirectoryHandle(directoryPath));
     if (!directory) return [];
-    const pendingFiles: Promise<File | undefined>[] = [];
+    const handles: FileSystemFileHandle[] = [];
     for await (const handle of directory.values()) {
-        // A file can be moved or deleted while the directory is being listed.
-        if (handle.kind === 'file') pendingFiles.push(catchNotFound(handle.getFile()));
+        if (handle.kind === 'file') handles.push(handle);
     }
-    const files = await Promise.all(pendingFiles);
+    return handles;
+}
+
+async function listFiles(directoryPath: string): Promise<FileEntry[]> {
+    const handles = await listFileHandles(directoryPath);
+    // A file can be moved or deleted while the directory is being listed.
+    const files = await Promise.all(handles.map((handle) => catchNotFound(handle.getFile())));
     return files.flatMap((file) => (file ? [{ name: file.name, sizeBytes: file.size }] : []));
 }
 
@@ -75,6 +80,7 @@ export function createFileStore(): FileStore {
             await getDirectoryHandle(path, { create: true }).catch(throwWriteError);
         },
         listFiles,
+        listFileNames: async (path) => (await listFileHandles(path)).map(({ name }) => name),
         hasFile: async (path) => (await catchNotFound(getFileHandle(path))) !== undefined,
         readText: async (path) => (await getFile(path)).text(),
         writeText: (path, text) =>

@@ -94,8 +94,8 @@ export function deleteDocument(path: string): Promise<void> {
 
 /** Includes documents whose first write was interrupted; reading those gives null. */
 export async function listDocumentNames(directoryPath: string): Promise<string[]> {
-    const files = await getServices().fileStore.listFiles(directoryPath);
-    const names = files.map(({ name }) =>
+    const fileNames = await getServices().fileStore.listFileNames(directoryPath);
+    const names = fileNames.map((name) =>
         name.endsWith(PENDING_SUFFIX) ? name.slice(0, -PENDING_SUFFIX.length) : name,
     );
     return [...new Set(names)];
