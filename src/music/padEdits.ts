@@ -1,7 +1,8 @@
 import type { PlayMode } from '@engine/protocol/enums';
 import { getBarsSeconds, getSelectionSeconds, isAtLeastOneBar, setSampleKind } from './loops';
 import { createEmptyPad, type Pad } from './pad';
-import { hasSteps, type Pattern } from './pattern';
+import { hasSteps } from './pattern';
+import { removeUnknownSliceIds } from './patternEdits';
 import { createSample, type Sample, type Sound } from './sample';
 import type { Scene } from './scene';
 import { updatePad } from './sceneEdits';
@@ -22,25 +23,25 @@ function chooseModes(pad: Pad, sound: Sound): Partial<Pad> {
         : { playMode: 'oneShot', startMode: 'instant' };
 }
 
-function removeSliceIds(pattern: Pattern): Pattern {
-    if (pattern.steps.every((step) => step.sliceId === null)) return pattern;
-    return { ...pattern, steps: pattern.steps.map((step) => ({ ...step, sliceId: null })) };
-}
-
 export function assignSound(scene: Scene, padIndex: number, sound: Sound): Scene {
     return updatePad(scene, padIndex, (pad) => ({
         ...chooseModes(pad, sound),
         name: '',
         sample: createPadSample(sound),
-        patterns: pad.patterns.map(removeSliceIds),
+        patterns: pad.patterns.map((pattern) => removeUnknownSliceIds(pattern, [])),
     }));
+}
+
+export function findEmptyPadIndex(scene: Scene): number | null {
+    const padIndex = scene.pads.findIndex((pad) => pad.sample === null);
+    return padIndex < 0 ? null : padIndex;
 }
 
 /** Sounds beyond the last empty pad are left out. */
 export function assignSoundsToEmptyPads(scene: Scene, sounds: Sound[]): Scene {
     return sounds.reduce((edited, sound) => {
-        const padIndex = edited.pads.findIndex((pad) => pad.sample === null);
-        return padIndex < 0 ? edited : assignSound(edited, padIndex, sound);
+        const padIndex = findEmptyPadIndex(edited);
+        return padIndex === null ? edited : assignSound(edited, padIndex, sound);
     }, scene);
 }
 

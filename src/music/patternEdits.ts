@@ -1,6 +1,7 @@
 /** Operations on one pattern. Each returns its input if nothing changes. */
 import { MAX_STEP_COUNT } from '@engine/protocol/limits';
 import { createStep, type Pattern, type Step } from './pattern';
+import type { Slice } from './sample';
 import { applyChanges } from './sceneEdits';
 
 export const STEPS_PER_PAGE = 16;
@@ -41,6 +42,13 @@ export function updateStep(pattern: Pattern, stepIndex: number, changes: Partial
 /** Removes every step, hidden ones included, and keeps the length and the grid. */
 export function clearPattern(pattern: Pattern): Pattern {
     return pattern.steps.length === 0 ? pattern : { ...pattern, steps: [] };
+}
+
+/** A step whose slice is not among `slices` plays the whole sample instead. */
+export function removeUnknownSliceIds(pattern: Pattern, slices: Slice[]): Pattern {
+    return pattern.steps
+        .filter((step) => !slices.some(({ id }) => id === step.sliceId))
+        .reduce((edited, step) => updateStep(edited, step.index, { sliceId: null }), pattern);
 }
 
 /** Lengthens the pattern to `length` steps, filled with repeats of what it plays now. */

@@ -37,6 +37,14 @@ export function createActivePadsCommand(scene: Scene): Command {
     return { type: 'setActivePads', padMask: encodePadMask(scene.activePadIndexes) };
 }
 
+/** The settings that the engine changes by itself when a section starts. */
+export function createSectionStateCommands({ pads }: Scene): Command[] {
+    return pads.flatMap(({ mute, variationIndex }, padIndex): Command[] => [
+        { type: 'setPadMute', padIndex, mute },
+        { type: 'selectVariation', padIndex, variationIndex },
+    ]);
+}
+
 function areCommandsEqual(a: Record<string, unknown>, b?: Record<string, unknown>): boolean {
     return b !== undefined && Object.keys(a).every((key) => a[key] === b[key]);
 }

@@ -49,7 +49,7 @@ export function removeSound(scene: Scene, hash: string): Scene {
     return scene.pads.reduce(
         (edited, pad, padIndex) =>
             pad.sample?.hash === hash
-                ? updatePad(edited, padIndex, { name: '', sample: null })
+                ? updatePad(edited, padIndex, { name: '', sample: null, solo: false })
                 : edited,
         scene,
     );

@@ -1,4 +1,5 @@
 /** The pattern that replays a sliced sample, and how patterns follow edits of the slices. */
+import { areDeepEqual } from '@/utils/equality';
 import { MAX_LOOP_BARS, MAX_STEP_COUNT, MAX_VELOCITY } from '@engine/protocol/limits';
 import {
     countBars,
@@ -58,21 +59,10 @@ function createReplayPattern(sample: Sample): Pattern {
         .reduce((best, pattern) => (pattern.steps.length > best.steps.length ? pattern : best));
 }
 
-function arePatternsEqual(a: Pattern, b: Pattern): boolean {
-    const areStepsEqual = (step: Step, other: Step) =>
-        (Object.keys(step) as (keyof Step)[]).every((key) => step[key] === other[key]);
-    return (
-        a.length === b.length &&
-        getStepsPerBar(a) === getStepsPerBar(b) &&
-        a.steps.length === b.steps.length &&
-        a.steps.every((step, index) => areStepsEqual(step, b.steps[index]))
-    );
-}
-
 /** True for a pattern that sendSlicesToPattern() wrote and that nobody has changed since. */
 export function isReplayPattern(pattern: Pattern, sample: Sample): boolean {
     const usesSlices = pattern.steps.some((step) => step.sliceId !== null);
-    return usesSlices && arePatternsEqual(pattern, createReplayPattern(sample));
+    return usesSlices && areDeepEqual(pattern, createReplayPattern(sample));
 }
 
 /** Joins each slice that lacks a step of its own to the one that plays before it. */
@@ -99,13 +89,21 @@ function removeOrphanedSteps(pattern: Pattern, { slices }: Sample): Pattern {
     return steps.length === pattern.steps.length ? pattern : { ...pattern, steps };
 }
 
-/** Gives a pad an edit of its sample. A pattern that replayed the old slices replays the new. */
-export function applySampleEdit(pad: Pad, sample: Sample): Pad {
+/**
+ * Gives a pad an edit of its sample. A pattern that replayed the old slices replays the new, which
+ * are merged where they share a step, since one of them would otherwise leave a gap.
+ */
+export function applySampleEdit(pad: Pad, editedSample: Sample): Pad {
     const oldSample = pad.sample;
-    if (!oldSample || sample === oldSample) return pad;
-    if (sample.slices === oldSample.slices && sample.reversed === oldSample.reversed) {
-        return { ...pad, sample };
+    if (!oldSample || editedSample === oldSample) return pad;
+    const { slices, reversed, bars } = editedSample;
+    const hasNewLength = bars !== null && bars !== oldSample.bars;
+    if (slices === oldSample.slices && reversed === oldSample.reversed && !hasNewLength) {
+        return { ...pad, sample: editedSample };
     }
+    const isReplayed = pad.patterns.some((pattern) => isReplayPattern(pattern, oldSample));
+    const sample = isReplayed ? mergeCrowdedSlices(editedSample) : editedSample;
+    if (areDeepEqual(sample, oldSample)) return pad;
     const patterns = pad.patterns.map((pattern) =>
         isReplayPattern(pattern, oldSample)
             ? createReplayPattern(sample)

@@ -1,4 +1,5 @@
 /** Slices tile the audio between the handles. A marker is the boundary between two of them. */
+import { areDeepEqual } from '@/utils/equality';
 import { clampValue } from '@/utils/valueRange';
 import type { Transient } from '@engine/jobs/analysisJobs';
 import { MAX_SLICE_COUNT, type Sample, type Slice } from './sample';
@@ -31,9 +32,7 @@ export function findSliceIndex(slices: Slice[], frame: number): number {
 /** A single slice is no division, and is stored as none. */
 function setSlices(sample: Sample, newSlices: Slice[]): Sample {
     const slices = newSlices.length > 1 ? newSlices : [];
-    return JSON.stringify(slices) === JSON.stringify(sample.slices)
-        ? sample
-        : { ...sample, slices };
+    return areDeepEqual(slices, sample.slices) ? sample : { ...sample, slices };
 }
 
 /** Drops the slices outside the handles, and makes the outer ones end at the handles. */

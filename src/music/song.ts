@@ -3,7 +3,7 @@ import { MAX_SONG_ENTRY_COUNT, SECTION_COUNT } from '@engine/protocol/limits';
 import type { Pad } from './pad';
 import { PAD_INDEXES } from './padMask';
 import type { Scene, Section, SongEntry } from './scene';
-import { applyChanges, type Changes, updateItem } from './sceneEdits';
+import { applyChanges, type Changes, updateItem, updatePad } from './sceneEdits';
 
 const DEFAULT_ENTRY_BARS = 4;
 /** One for each of the SECTION_COUNT sections. */
@@ -18,6 +18,14 @@ export function capturePadStates({ pads, activePadIndexes }: Scene): PadStates {
         mutedPadIndexes: PAD_INDEXES.filter((padIndex) => pads[padIndex].mute),
         variationIndexes: pads.map((pad) => pad.variationIndex),
     };
+}
+
+/** Gives each pad the mute and the variation that the section stores. */
+export function applySection(scene: Scene, section: Section): Scene {
+    return section.variationIndexes.reduce((result, variationIndex, padIndex) => {
+        const mute = section.mutedPadIndexes.includes(padIndex);
+        return updatePad(result, padIndex, { mute, variationIndex });
+    }, scene);
 }
 
 export function addSection(scene: Scene, padStates: PadStates): Scene {

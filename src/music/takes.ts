@@ -29,8 +29,3 @@ export function assignLoopTake(scene: Scene, padIndex: number, sound: Sound): Sc
         keyboardMode,
     });
 }
-
-export function findEmptyPadIndex(scene: Scene): number | null {
-    const padIndex = scene.pads.findIndex((pad) => pad.sample === null);
-    return padIndex < 0 ? null : padIndex;
-}

@@ -1,7 +1,7 @@
 /** A track is a pad seen from the sequencer. Edits apply to its selected variation. */
 import type { Pad } from './pad';
 import type { Pattern, Step } from './pattern';
-import { type PatternEdit, updateStep } from './patternEdits';
+import { type PatternEdit, removeUnknownSliceIds, updateStep } from './patternEdits';
 import type { Scene } from './scene';
 import { updatePad, updatePattern } from './sceneEdits';
 
@@ -32,6 +32,23 @@ export function updateTrackStep(
     return typeof changes.note === 'number'
         ? updatePad(edited, padIndex, { keyboardMode: true })
         : edited;
+}
+
+/** `pattern` may come from a pad with other slices, or from one in keyboard mode. */
+export function pastePattern(scene: Scene, padIndex: number, pattern: Pattern): Scene {
+    const slices = scene.pads[padIndex].sample?.slices ?? [];
+    const edited = updateSelectedPattern(scene, padIndex, () =>
+        removeUnknownSliceIds(pattern, slices),
+    );
+    const hasNotes = pattern.steps.some((step) => step.on && step.note !== null);
+    return hasNotes ? updatePad(edited, padIndex, { keyboardMode: true }) : edited;
+}
+
+/** The selected variation as it sounds: outside keyboard mode, its notes are left out. */
+export function copyPattern(pad: Pad): Pattern {
+    const pattern = getSelectedPattern(pad);
+    if (pad.keyboardMode) return pattern;
+    return { ...pattern, steps: pattern.steps.map((step) => ({ ...step, note: null })) };
 }
 
 export function selectVariation(scene: Scene, padIndexes: number[], variationIndex: number): Scene {

@@ -2,7 +2,6 @@
 import { assignResampledLoop, isolatePads } from '@/music/bounce';
 import { getPadName } from '@/music/pad';
 import type { Scene } from '@/music/scene';
-import { exceedsSceneLimit, SCENE_LIMIT_MESSAGE } from '@/music/sceneLimits';
 import { exportMix, exportStems, renderLoopSound } from '@/services/audio/exportAudio';
 import type { RenderRange } from '@/services/audio/renderScene';
 import { saveFile } from '@/services/sharing/saveFile';
@@ -11,11 +10,12 @@ import { requestConfirmation } from './dialogStore';
 import { requireFullEdition } from './editionGate';
 import { getIsFullEdition } from './editionStore';
 import { runWithProgress } from './jobProgressStore';
-import { addLibrarySound, useLibraryStore } from './libraryStore';
+import { addLibrarySounds, createSoundName } from './libraryStore';
 import { showNotice } from './noticeStore';
+import { editWithinLimit } from './padAssignment';
 import { runSceneAction } from './sceneFailures';
 import { getSceneSnapshot } from './sceneSnapshot';
-import { editScene, getScene } from './sceneStore';
+import { createOpenSceneCheck } from './sceneStore';
 import { selectPad } from './selectionStore';
 
 export type ExportContent = 'mix' | 'stems';
@@ -47,13 +47,6 @@ interface ResampleRequest {
     targetPadIndex: number;
 }
 
-function chooseResampleName(): string {
-    const usedNames = new Set(useLibraryStore.getState().sounds.map((sound) => sound.name));
-    let number = 1;
-    while (usedNames.has(`Resample ${number}`)) number++;
-    return `Resample ${number}`;
-}
-
 async function confirmTargetPad({ pads }: Scene, padIndex: number): Promise<boolean> {
     if (pads[padIndex].sample === null) return true;
     return requestConfirmation({
@@ -70,17 +63,24 @@ export function resampleToPad({
 }: ResampleRequest): Promise<boolean> {
     return runSceneAction('Could not resample', async () => {
         const snapshot = getSceneSnapshot();
+        const isSceneStillOpen = createOpenSceneCheck();
         if (!(await confirmTargetPad(snapshot, targetPadIndex))) return false;
         const source = sourcePadIndexes ? isolatePads(snapshot, sourcePadIndexes) : snapshot;
+        const name = await createSoundName('Resample');
         const sound = await runWithProgress('Resampling', (options) =>
-            renderLoopSound(source, { name: chooseResampleName(), bars }, options),
+            renderLoopSound(source, { name, bars }, options),
         );
         if (!sound) return false;
 
-        await addLibrarySound(sound, { isTemporary: !getIsFullEdition() });
-        const editedScene = assignResampledLoop(getScene(), targetPadIndex, sound);
-        if (exceedsSceneLimit(editedScene)) throw new Error(SCENE_LIMIT_MESSAGE);
-        editScene(() => editedScene);
+        await addLibrarySounds([sound], { isTemporary: !getIsFullEdition() });
+        if (!isSceneStillOpen()) {
+            showNotice(`${sound.name} is in the library.`);
+            return false;
+        }
+        const isAssigned = await editWithinLimit((scene) =>
+            assignResampledLoop(scene, targetPadIndex, sound),
+        );
+        if (!isAssigned) return false;
         selectPad(targetPadIndex);
         showNotice(`“${sound.name}” is on pad ${targetPadIndex + 1}`);
         return true;

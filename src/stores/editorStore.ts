@@ -4,9 +4,10 @@ import type { Sample } from '@/music/sample';
 import { findBeatFrame, type Handle, moveHandle, normalizeSample } from '@/music/sampleEdits';
 import { updatePad } from '@/music/sceneEdits';
 import { applySampleEdit } from '@/music/slicePattern';
-import { DEFAULT_SENSITIVITY, moveMarker } from '@/music/slices';
+import { DEFAULT_SENSITIVITY, listRegions, moveMarker } from '@/music/slices';
 import { readPeak, readZeroCrossing } from '@/services/audio/sampleAnalysis';
 import { getErrorMessage } from '@/utils/errors';
+import { formatCount } from '@/utils/format';
 import { create } from 'zustand';
 import { runWithProgress } from './jobProgressStore';
 import { showNotice } from './noticeStore';
@@ -41,8 +42,12 @@ export function getPadSample(padIndex: number): Sample | null {
     return getScene().pads[padIndex].sample;
 }
 
-function editPadSample(pad: Pad, edit: SampleEdit): Pad {
-    return pad.sample ? applySampleEdit(pad, edit(pad.sample)) : pad;
+/** Tells the user if the pad has fewer slices than `requestedSample`, which it was just given. */
+export function reportMergedMarkers(padIndex: number, requestedSample: Sample): void {
+    const sample = getPadSample(padIndex) ?? requestedSample;
+    const mergedCount = listRegions(requestedSample).length - listRegions(sample).length;
+    if (mergedCount === 0) return;
+    showNotice(`Removed ${formatCount(mergedCount, 'marker')} that shared a step with another.`);
 }
 
 export function editSample(
@@ -50,7 +55,11 @@ export function editSample(
     edit: SampleEdit,
     gestureId: GestureId | null = null,
 ): void {
-    editScene((scene) => updatePad(scene, padIndex, (pad) => editPadSample(pad, edit)), gestureId);
+    const pad = getScene().pads[padIndex];
+    if (!pad.sample) return;
+    const sample = edit(pad.sample);
+    editScene((scene) => updatePad(scene, padIndex, applySampleEdit(pad, sample)), gestureId);
+    reportMergedMarkers(padIndex, sample);
 }
 
 let lastDrag: { gestureId: GestureId | null; originalPad: Pad; editedPad: Pad } | null = null;
@@ -67,7 +76,9 @@ export function editSampleFromDragStart(
     const pad = getScene().pads[padIndex];
     const drag = gestureId !== null && lastDrag?.gestureId === gestureId ? lastDrag : null;
     const originalPad = drag?.editedPad === pad ? drag.originalPad : pad;
-    editScene((scene) => updatePad(scene, padIndex, editPadSample(originalPad, edit)), gestureId);
+    if (!originalPad.sample) return;
+    const changes = applySampleEdit(originalPad, edit(originalPad.sample));
+    editScene((scene) => updatePad(scene, padIndex, changes), gestureId);
     lastDrag = { gestureId, originalPad, editedPad: getScene().pads[padIndex] };
 }
 
@@ -109,8 +120,12 @@ export function moveBoundary(move: BoundaryMove, frame: number): void {
 
 /** Settles the boundary on the nearest zero crossing, within the move's undo entry. */
 export async function finishBoundaryMove(move: BoundaryMove): Promise<void> {
-    lastDrag = null;
     const sample = getPadSample(move.padIndex);
+    const originalSample = lastDrag?.originalPad.sample ?? sample;
+    lastDrag = null;
+    // After a merge, the marker's index may name its neighbour.
+    const isMarker = typeof move.boundary === 'number';
+    if (isMarker && sample?.slices.length !== originalSample?.slices.length) return;
     const frame = getBoundaryFrame(move);
     if (!sample || frame === null || !useEditorStore.getState().isSnapping) return;
     if (findHandleSnapFrame(sample, move, frame) !== null) return;

@@ -1,4 +1,5 @@
 import type { Sound } from '@/music/sample';
+import { createNumberedName } from '@/music/takes';
 import { registerAudioUser } from '@/services/audio-files/garbageCollection';
 import {
     createLibrarySound,
@@ -24,13 +25,24 @@ function clearTemporaryMarks(sounds: LibrarySound[]): LibrarySound[] {
     return sounds.map((sound) => ({ ...sound, isTemporary: false }));
 }
 
+/** Sounds stay until the index is written without them, so it never names a deleted file. */
+async function purgeTemporarySounds(sounds: LibrarySound[]): Promise<LibrarySound[]> {
+    const lastingSounds = sounds.filter((sound) => !sound.isTemporary);
+    if (getIsFullEdition() || lastingSounds.length === sounds.length) return sounds;
+    try {
+        await writeLibraryIndex(lastingSounds);
+        return lastingSounds;
+    } catch {
+        return sounds;
+    }
+}
+
 /** Reads the index on first use. Marked takes in it are from an earlier run of the demo. */
 async function readSounds(): Promise<LibrarySound[]> {
     const { loadState, sounds: cachedSounds } = useLibraryStore.getState();
     if (loadState === 'ready') return cachedSounds;
     try {
-        const storedSounds = await readLibraryIndex();
-        const sounds = storedSounds.filter((sound) => !sound.isTemporary || getIsFullEdition());
+        const sounds = await purgeTemporarySounds(await readLibraryIndex());
         useLibraryStore.setState({ loadState: 'ready', sounds });
         return sounds;
     } catch (error) {
@@ -80,8 +92,13 @@ export function addLibrarySounds(newSounds: Sound[], { isTemporary = false } = {
     });
 }
 
-export function addLibrarySound(sound: Sound, options?: { isTemporary: boolean }): Promise<void> {
-    return addLibrarySounds([sound], options);
+/** The next free name such as "Take 3". Waits for the library to load. */
+export async function createSoundName(prefix: string): Promise<string> {
+    const sounds = await enqueueTask(readSounds);
+    return createNumberedName(
+        prefix,
+        sounds.map(({ name }) => name),
+    );
 }
 
 export function renameLibrarySound(hash: string, name: string): Promise<void> {

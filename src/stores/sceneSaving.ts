@@ -13,6 +13,7 @@ import { runSceneAction } from './sceneFailures';
 import { getSceneSnapshot } from './sceneSnapshot';
 import {
     amendSceneHistory,
+    createOpenSceneCheck,
     getScene,
     markSceneSaved,
     selectHasUnsavedEdits,
@@ -22,7 +23,8 @@ import {
 const SAVE_FAILURE = 'Scene could not be saved';
 
 async function writeOpenScene(identity: Partial<Scene>): Promise<boolean> {
-    const { scene: editedScene, openCount } = useSceneStore.getState();
+    const editedScene = getScene();
+    const isSceneStillOpen = createOpenSceneCheck();
     const savedFields = {
         ...identity,
         activePadIndexes: getSceneSnapshot().activePadIndexes,
@@ -33,7 +35,7 @@ async function writeOpenScene(identity: Partial<Scene>): Promise<boolean> {
     if (result === null) return false;
 
     // While the files were written, the user may have edited on or opened another scene.
-    if (useSceneStore.getState().openCount === openCount) {
+    if (isSceneStillOpen()) {
         markSceneSaved(editedScene);
         amendSceneHistory((version) => ({ ...version, ...savedFields }));
         markSceneRecent(scene.id);

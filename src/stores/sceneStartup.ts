@@ -10,12 +10,11 @@ import { showNotice } from './noticeStore';
 import { startDraftSync } from './sceneDraft';
 import { findScene, listStoredSceneHashes, refreshSceneLibrary } from './sceneLibrary';
 import { describeFailure } from './sceneFailures';
-import { replaceScene, useSceneStore } from './sceneStore';
+import { listSceneVersions, replaceScene, useSceneStore } from './sceneStore';
 
 async function listUsedHashes(): Promise<string[]> {
     const [storedHashes, draft] = await Promise.all([listStoredSceneHashes(), readDraft()]);
-    const { scene, undoStack, redoStack } = useSceneStore.getState();
-    const versions = [scene, ...undoStack, ...redoStack, ...(draft ? [draft] : [])];
+    const versions = [...listSceneVersions(useSceneStore.getState()), ...(draft ? [draft] : [])];
     return [...storedHashes, ...versions.flatMap(listSceneHashes)];
 }
 

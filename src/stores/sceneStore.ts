@@ -1,5 +1,6 @@
 import { createEmptyScene, type Scene } from '@/music/scene';
 import type { SceneEdit } from '@/music/sceneEdits';
+import { areDeepEqual } from '@/utils/equality';
 import { create } from 'zustand';
 
 const MAX_UNDO_COUNT = 200;
@@ -7,12 +8,15 @@ const MAX_UNDO_COUNT = 200;
 /** Identifies one gesture. Consecutive edits made during it share one undo entry. */
 export type GestureId = number;
 
-interface SceneState {
+interface SceneHistory {
     scene: Scene;
-    /** The document as last opened or saved; null for a recovered draft. */
-    savedScene: Scene | null;
     undoStack: Scene[];
     redoStack: Scene[];
+}
+
+interface SceneState extends SceneHistory {
+    /** The document as last opened or saved; null for a recovered draft. */
+    savedScene: Scene | null;
     lastGestureId: GestureId | null;
     /** Counts replaceScene() calls, which tells opening a scene from editing one. */
     openCount: number;
@@ -33,6 +37,13 @@ export const useSceneStore = create<SceneState>(() => ({
     openCount: 0,
 }));
 
+/** Maps each amended version to what it was when an edit made it. */
+const originalVersions = new WeakMap<Scene, Scene>();
+
+function getOriginalVersion(version: Scene): Scene {
+    return originalVersions.get(version) ?? version;
+}
+
 export function getScene(): Scene {
     return useSceneStore.getState().scene;
 }
@@ -43,6 +54,17 @@ export function useScene<T>(selector: (scene: Scene) => T): T {
 
 export function selectHasUnsavedEdits(state: SceneState): boolean {
     return state.scene !== state.savedScene;
+}
+
+/** Every version that Undo and Redo can reach, the current one first. */
+export function listSceneVersions({ scene, undoStack, redoStack }: SceneHistory): Scene[] {
+    return [scene, ...undoStack, ...redoStack];
+}
+
+/** For slow tasks. The returned function tells whether the scene that is open now still is. */
+export function createOpenSceneCheck(): () => boolean {
+    const { openCount } = useSceneStore.getState();
+    return () => useSceneStore.getState().openCount === openCount;
 }
 
 export function editScene(edit: SceneEdit, gestureId: GestureId | null = null): void {
@@ -80,20 +102,37 @@ export function redoEdit(): void {
     });
 }
 
+/** Drops the entries of an undo or redo stack that would change nothing. */
+function removeRedundantVersions(stack: Scene[], scene: Scene): Scene[] {
+    return stack.filter((version, index) => !areDeepEqual(version, stack[index + 1] ?? scene));
+}
+
 /**
  * Applies a change that is not an edit, such as a new id after Save As, to every version of the
- * document. It adds no undo entry and keeps the saved or unsaved state.
+ * document. It adds no undo entry, and a saved scene stays saved.
  */
 export function amendSceneHistory(change: SceneEdit): void {
-    const { scene, savedScene, undoStack, redoStack } = useSceneStore.getState();
-    const amendedSavedScene = savedScene && change(savedScene);
-    const amendVersion = (version: Scene) =>
-        version === savedScene && amendedSavedScene ? amendedSavedScene : change(version);
+    const amendVersion = (version: Scene) => {
+        const amendedVersion = change(version);
+        originalVersions.set(amendedVersion, getOriginalVersion(version));
+        return amendedVersion;
+    };
+    const state = useSceneStore.getState();
+    const scene = amendVersion(state.scene);
+    const history = {
+        scene,
+        undoStack: removeRedundantVersions(state.undoStack.map(amendVersion), scene),
+        redoStack: removeRedundantVersions(state.redoStack.map(amendVersion), scene),
+    };
+    const savedScene = state.savedScene && change(state.savedScene);
+    const savedVersion = listSceneVersions(history).find((version) =>
+        areDeepEqual(version, savedScene),
+    );
+    const hasDroppedUndoEntry = history.undoStack.length < state.undoStack.length;
     useSceneStore.setState({
-        scene: amendVersion(scene),
-        savedScene: amendedSavedScene,
-        undoStack: undoStack.map(amendVersion),
-        redoStack: redoStack.map(amendVersion),
+        ...history,
+        savedScene: savedVersion ?? savedScene,
+        lastGestureId: hasDroppedUndoEntry ? null : state.lastGestureId,
     });
 }
 
@@ -109,6 +148,10 @@ export function replaceScene(scene: Scene, { isSaved = true } = {}): void {
     });
 }
 
-export function markSceneSaved(savedScene: Scene): void {
-    useSceneStore.setState({ savedScene, lastGestureId: null });
+/** `writtenScene` may have been amended during the write, as by a song's next section. */
+export function markSceneSaved(writtenScene: Scene): void {
+    const savedVersion = listSceneVersions(useSceneStore.getState()).find(
+        (version) => getOriginalVersion(version) === getOriginalVersion(writtenScene),
+    );
+    useSceneStore.setState({ savedScene: savedVersion ?? writtenScene, lastGestureId: null });
 }

@@ -5,7 +5,9 @@ import { hasSteps, type Pattern, type Step } from '@/music/pattern';
 import { countPages, getStep, type PatternEdit, STEPS_PER_PAGE } from '@/music/patternEdits';
 import type { StepParameter, StepParameterId } from '@/music/stepParameters';
 import {
+    copyPattern,
     getSelectedPattern,
+    pastePattern,
     selectVariation,
     type StepAddress,
     updateSelectedPattern,
@@ -58,6 +60,15 @@ export function editPattern(
     gestureId: GestureId | null = null,
 ): void {
     editScene((scene) => updateSelectedPattern(scene, padIndex, edit), gestureId);
+}
+
+export function copySelectedPattern(padIndex: number): void {
+    useSequencerStore.setState({ copiedPattern: copyPattern(getScene().pads[padIndex]) });
+}
+
+export function pasteCopiedPattern(padIndex: number): void {
+    const { copiedPattern } = useSequencerStore.getState();
+    if (copiedPattern) editScene((scene) => pastePattern(scene, padIndex, copiedPattern));
 }
 
 /** A page past the end lengthens the pattern. Choosing a page during playback ends following. */

@@ -13,7 +13,7 @@ import { NONE } from '@engine/protocol/fields';
 import { MAX_LOOP_BARS } from '@engine/protocol/limits';
 import { auditionPad } from './audition';
 import { type DialogChoice, requestChoice, requestConfirmation } from './dialogStore';
-import { editSample, getPadSample, useEditorStore } from './editorStore';
+import { editSample, getPadSample, reportMergedMarkers, useEditorStore } from './editorStore';
 import { showNotice } from './noticeStore';
 import { editScene, getScene } from './sceneStore';
 
@@ -131,11 +131,6 @@ export async function requestSlicesToPattern(padIndex: number): Promise<boolean>
     ) {
         sendCommands({ type: 'joinLoopPad', padIndex, originBeats: 0 });
     }
-    const mergedCount = sample.slices.length - listRegions(getPadSample(padIndex) ?? sample).length;
-    if (mergedCount > 0) {
-        showNotice(
-            `Removed ${formatCount(mergedCount, 'marker')} that shared a step with another.`,
-        );
-    }
+    reportMergedMarkers(padIndex, sample);
     return true;
 }

@@ -2,6 +2,7 @@
 import { capturePhrase } from '@/music/capture';
 import { getPassEndBeats, type PlayedNote, recordNote } from '@/music/stepRecording';
 import { readStatusValue, sendCommands, subscribeToEngineEvent } from '@/services/audio/engine';
+import { formatCount } from '@/utils/format';
 import { NONE } from '@engine/protocol/fields';
 import { create } from 'zustand';
 import { createGestureId } from './gestureIds';
@@ -78,7 +79,7 @@ export function captureLastPhrase(): void {
     unrecordedNotes = [];
     editScene(() => scene);
     startClockIfStopped(false);
-    showNotice(`Captured ${bars} ${bars === 1 ? 'bar' : 'bars'} at ${Math.round(scene.bpm)} BPM`);
+    showNotice(`Captured ${formatCount(bars, 'bar')} at ${Math.round(scene.bpm)} BPM`);
 }
 
 /** Call once at start-up. */
@@ -86,8 +87,8 @@ export function startStepRecording(): void {
     subscribeToEngineEvent('notePlayed', handlePlayedNote);
     subscribeToEngineEvent('clockStopped', () => setIsRecording(false));
     useSettingsStore.subscribe(syncEngine);
-    useSceneStore.subscribe(({ scene }, previous) => {
-        if (scene.id !== previous.scene.id) unrecordedNotes = [];
+    useSceneStore.subscribe(({ openCount }, previous) => {
+        if (openCount !== previous.openCount) unrecordedNotes = [];
     });
     syncEngine();
 }

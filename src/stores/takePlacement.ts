@@ -1,7 +1,6 @@
 /** Puts finished microphone takes in the library and on pads. */
-import { encodePadMask } from '@/music/padMask';
 import type { Sound } from '@/music/sample';
-import { assignLoopTake, createNumberedName } from '@/music/takes';
+import { assignLoopTake } from '@/music/takes';
 import { adoptAudioFile } from '@/services/audio-files/audioFiles';
 import { readStatusValue, sendCommands } from '@/services/audio/engine';
 import { acquireSample } from '@/services/audio/sampleSlots';
@@ -11,7 +10,7 @@ import {
     readTakeSound,
 } from '@/services/recordings/takeFiles';
 import { getIsFullEdition } from './editionStore';
-import { addLibrarySound, useLibraryStore } from './libraryStore';
+import { addLibrarySounds, createSoundName } from './libraryStore';
 import { editWithinLimit } from './padAssignment';
 
 interface FinishedTake {
@@ -23,13 +22,12 @@ interface FinishedTake {
 
 /** Resolves to null if the take holds no audio. */
 export async function addTakeToLibrary(take: FinishedTake): Promise<Sound | null> {
-    const existingNames = useLibraryStore.getState().sounds.map(({ name }) => name);
-    const name = createNumberedName(take.namePrefix, existingNames);
+    const name = await createSoundName(take.namePrefix);
     const sound = await readTakeSound(take.path, name, take.loop);
     if (!sound) return null;
     const isTemporary = take.wasStartedInDemo && !getIsFullEdition();
     // The file moves last, so that after a failure here the next start still finds it.
-    await addLibrarySound(sound, { isTemporary });
+    await addLibrarySounds([sound], { isTemporary });
     await adoptAudioFile(take.path, sound.hash);
     return sound;
 }
@@ -69,8 +67,7 @@ export async function handLoopToPad(
         const originBeats = readStatusValue('loopOriginBeats');
         sendCommands({ type: 'joinLoopPad', padIndex, originBeats }, { type: 'releaseLoop' });
     } else if (readStatusValue('isPlaying') === 0) {
-        const padMask = readStatusValue('activePadMask') | encodePadMask([padIndex]);
-        sendCommands({ type: 'setActivePads', padMask });
+        sendCommands({ type: 'joinLoopPad', padIndex, originBeats: 0 });
     }
     return true;
 }

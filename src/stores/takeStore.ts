@@ -1,6 +1,6 @@
 /** Records one microphone take at a time, onto the selected pad. */
+import { findEmptyPadIndex } from '@/music/padEdits';
 import type { Sound } from '@/music/sample';
-import { findEmptyPadIndex } from '@/music/takes';
 import { sendCommands, subscribeToEngineEvent } from '@/services/audio/engine';
 import { createTakePath, type LoopTiming } from '@/services/recordings/takeFiles';
 import { getServices } from '@/services/services';
@@ -13,7 +13,7 @@ import { registerActiveRecording } from './audioLifecycle';
 import { getIsFullEdition } from './editionStore';
 import { showNotice } from './noticeStore';
 import { assignSoundToPad } from './padAssignment';
-import { getScene } from './sceneStore';
+import { createOpenSceneCheck, getScene } from './sceneStore';
 import { getSelectedPadIndex, selectPad } from './selectionStore';
 import { getSetting } from './settingsStore';
 import { setIsRecordingLoop } from './stepRecordingStore';
@@ -74,6 +74,7 @@ async function writeTake(streamId: number, loop: LoopTiming | null, path: string
 }
 
 async function keepTake(streamId: number, loop: LoopTiming | null, padIndex: number) {
+    const isSceneStillOpen = createOpenSceneCheck();
     let hasClockStopped = false;
     const unsubscribe = subscribeToEngineEvent('clockStopped', () => (hasClockStopped = true));
     try {
@@ -83,6 +84,7 @@ async function keepTake(streamId: number, loop: LoopTiming | null, padIndex: num
         const namePrefix = loop ? 'Loop' : 'Take';
         const sound = await addTakeToLibrary({ path, namePrefix, loop, wasStartedInDemo });
         if (!sound) return;
+        if (!isSceneStillOpen()) return showNotice(`${sound.name} is in the library.`);
         const isAssigned = await (loop
             ? handLoopToPad(padIndex, sound, () => !hasClockStopped)
             : assignSoundToPad(padIndex, sound));

@@ -1,15 +1,18 @@
+import { setSampleBars } from '@/music/loops';
 import type { Sample } from '@/music/sample';
-import { sliceEqually } from '@/music/slices';
+import { sendSlicesToPattern } from '@/music/slicePattern';
+import { addMarker, sliceEqually } from '@/music/slices';
 import {
     type Boundary,
+    editSample,
     finishBoundaryMove,
     moveBoundary,
     normalizePadSample,
     useEditorStore,
 } from '@/stores/editorStore';
 import { createGestureId } from '@/stores/gestureIds';
-import { getScene, replaceScene, undoEdit } from '@/stores/sceneStore';
-import { expect, test } from '@jest/globals';
+import { editScene, getScene, replaceScene, undoEdit } from '@/stores/sceneStore';
+import { beforeEach, describe, expect, test } from '@jest/globals';
 import { BAR, BEAT, CLICK, createLoopSample } from '../engine/fixtures';
 import { createSine } from '../support/signals';
 import { createTestSample, createTestScene } from '../support/testScenes';
@@ -74,4 +77,29 @@ test('Normalize spares a sample that took the pad while it measured', async () =
     openSample(CLICK);
     await normalization;
     expect(getSample(getScene())).toBe(CLICK);
+});
+
+describe('with a pattern that replays four slices', () => {
+    const listSteps = () => getScene().pads[0].patterns[0].steps;
+
+    beforeEach(() => {
+        openSample(sliceEqually(createLoopSample(COSINE, 1), 4));
+        editScene((scene) => sendSlicesToPattern(scene, 0));
+    });
+
+    test('a marker dropped on an occupied step is removed, and no other moves', async () => {
+        await dragBoundary(1, [BEAT + 200]);
+        expect(listSliceStarts(getSample(getScene()))).toEqual([0, BEAT, 3 * BEAT]);
+    });
+
+    test('a marker added on an occupied step leaves every slice its step', () => {
+        editSample(0, (sample) => addMarker(sample, BEAT + 200));
+        const sliceIds = getSample(getScene()).slices.map(({ id }) => id);
+        expect(listSteps().map(({ sliceId }) => sliceId)).toEqual(sliceIds);
+    });
+
+    test('doubling the bar count spreads the steps over two bars', () => {
+        editSample(0, (sample) => setSampleBars(sample, 2));
+        expect(listSteps().map(({ index }) => index)).toEqual([0, 8, 16, 24]);
+    });
 });

@@ -1,5 +1,7 @@
+import { createSample } from '@/music/sample';
 import { listSceneHashes, type Scene } from '@/music/scene';
 import { updatePad, updateSample } from '@/music/sceneEdits';
+import { deleteSection } from '@/music/song';
 import { readStatusValue, sendCommands } from '@/services/audio/engine';
 import { acquireSample } from '@/services/audio/sampleSlots';
 import { startEngineSync } from '@/stores/engineSync';
@@ -23,7 +25,7 @@ import { PLAY, renderTimeline } from '../support/scenePlayer';
 import { createTestHost } from '../support/testHost';
 import { createTestScene } from '../support/testScenes';
 import { installTestServices } from '../support/testServices';
-import { BAR, BEAT, createSection } from './fixtures';
+import { BAR, BEAT, createClickTrack, createSection } from './fixtures';
 
 const [FIRST_SCENE, SECOND_SCENE] = BUILT_IN_SCENES;
 const MISSING_HASH = '0'.repeat(64);
@@ -104,6 +106,21 @@ describe('the scene sync', () => {
         host.render(1);
         expect(getScene().pads[3]).toMatchObject({ mute: true, variationIndex: 2 });
         expect(selectHasUnsavedEdits(useSceneStore.getState())).toBe(false);
+    });
+
+    test('leaves no hidden mute after a section that was deleted while it was queued', async () => {
+        const sections = [createSection(0, { mutedPadIndexes: [0] })];
+        const track = {
+            ...createClickTrack({ steps: [8] }),
+            sample: createSample(FACTORY_SOUNDS[0]),
+        };
+        await openScene(createTestScene([track], { sections }));
+        sendCommands(PLAY);
+        host.render(BEAT);
+        sendCommands({ type: 'launchSection', sectionIndex: 0 });
+        editScene((scene) => deleteSection(scene, 0));
+        host.render(BAR);
+        expect(measurePeak(host.render(BAR).left)).toBeGreaterThan(0.01);
     });
 });
 

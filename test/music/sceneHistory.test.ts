@@ -1,9 +1,10 @@
-import { createEmptyScene } from '@/music/scene';
-import { applyChanges } from '@/music/sceneEdits';
+import { createEmptyScene, type Scene } from '@/music/scene';
+import { applyChanges, updatePad } from '@/music/sceneEdits';
 import {
     amendSceneHistory,
     editScene,
     getScene,
+    markSceneSaved,
     redoEdit,
     replaceScene,
     selectHasUnsavedEdits,
@@ -13,6 +14,7 @@ import {
 import { beforeEach, expect, test } from '@jest/globals';
 
 const setBpm = (bpm, gestureId) => editScene((scene) => applyChanges(scene, { bpm }), gestureId);
+const muteFirstPad = (scene: Scene) => updatePad(scene, 0, { mute: true });
 const hasUnsavedEdits = () => selectHasUnsavedEdits(useSceneStore.getState());
 
 beforeEach(() => {
@@ -63,4 +65,36 @@ test('an amendment outlasts undo', () => {
     amendSceneHistory((scene) => ({ ...scene, name: 'Renamed' }));
     undoEdit();
     expect(getScene()).toMatchObject({ name: 'Renamed', bpm: 120 });
+});
+
+test('undo skips an edit that an amendment has overridden', () => {
+    setBpm(100);
+    editScene(muteFirstPad);
+    amendSceneHistory(muteFirstPad);
+    undoEdit();
+    expect(getScene().bpm).toBe(120);
+});
+
+test('a gesture stays undoable after an amendment has overridden its start', () => {
+    editScene(muteFirstPad, 7);
+    amendSceneHistory(muteFirstPad);
+    setBpm(100, 7);
+    undoEdit();
+    expect(getScene().bpm).toBe(120);
+});
+
+test('a scene that is amended while it is written ends up saved', () => {
+    setBpm(100);
+    const writtenScene = getScene();
+    amendSceneHistory(muteFirstPad);
+    markSceneSaved(writtenScene);
+    expect(hasUnsavedEdits()).toBe(false);
+});
+
+test('a scene that is edited while it is written stays unsaved', () => {
+    const writtenScene = getScene();
+    setBpm(100);
+    amendSceneHistory(muteFirstPad);
+    markSceneSaved(writtenScene);
+    expect(hasUnsavedEdits()).toBe(true);
 });

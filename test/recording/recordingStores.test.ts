@@ -120,6 +120,19 @@ it('lists what a session wrote before the disk filled, and says what happened', 
     );
 });
 
+it('keeps a take off the pads of a scene that opened while it was being saved', async () => {
+    const app = await launchRecorder();
+    const take = app.recordTake();
+    app.renderSeconds(1);
+    app.finishTake();
+    app.replaceScene(createTestScene([]));
+    app.renderSeconds(1);
+    await take;
+
+    expect(app.getScene().pads[0].sample).toBeNull();
+    expect(app.useLibraryStore.getState().sounds).toMatchObject([{ name: 'Take 1' }]);
+});
+
 it('locks the tempo only while a loop is being recorded', async () => {
     const app = await launchRecorder();
     app.updateSettings({ recordMode: 'loopSync' });

@@ -16,4 +16,5 @@ export * from '@/stores/sceneSaving';
 export * from '@/stores/sceneStartup';
 export * from '@/stores/sceneStore';
 export * from '@/stores/sceneTransfer';
+export * from '@/stores/soundDeletion';
 export * from '@/stores/unsavedWork';

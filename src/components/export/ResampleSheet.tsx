@@ -8,6 +8,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { useSceneSnapshot } from '@/hooks/useSceneSnapshot';
 import { useTheme } from '@/hooks/useTheme';
 import { listClockedPads, listPlayingPads } from '@/music/bounce';
+import { findEmptyPadIndex } from '@/music/padEdits';
 import { PAD_INDEXES } from '@/music/padMask';
 import { setPadIncluded } from '@/music/song';
 import { resampleToPad } from '@/stores/audioExport';
@@ -39,7 +40,7 @@ export function ResampleSheet() {
     const [chosenIndexes, setChosenIndexes] = useState<number[]>([]);
     const [bars, setBars] = useState(DEFAULT_LOOP_BARS);
     const [targetPadIndex, setTargetPadIndex] = useState(
-        () => PAD_INDEXES.find((padIndex) => scene.pads[padIndex].sample === null) ?? PAD_COUNT - 1,
+        () => findEmptyPadIndex(scene) ?? PAD_COUNT - 1,
     );
     const runAndClose = useExitAfterAction(navigateToPads);
     const clockedIndexes = listClockedPads(scene.pads);

@@ -1,14 +1,13 @@
 import { PAD_INDEXES } from '@/music/padMask';
 import type { Sound } from '@/music/sample';
-import { removeSound } from '@/music/sceneEdits';
-import { collectAudioGarbage } from '@/services/audio-files/garbageCollection';
 import { requestChoice, requestConfirmation } from '@/stores/dialogStore';
-import { removeLibrarySound, renameLibrarySound } from '@/stores/libraryStore';
+import { renameLibrarySound } from '@/stores/libraryStore';
 import { requestName } from '@/stores/namePrompt';
 import { showNotice } from '@/stores/noticeStore';
 import { stopPreview } from '@/stores/previewStore';
-import { clearSoundFromSavedScenes, listSoundUses } from '@/stores/sceneLibrary';
-import { editScene, getScene } from '@/stores/sceneStore';
+import { listSoundUses } from '@/stores/sceneLibrary';
+import { getScene } from '@/stores/sceneStore';
+import { deleteLibrarySound } from '@/stores/soundDeletion';
 import { getErrorMessage } from '@/utils/errors';
 
 async function renameSound(sound: Sound): Promise<void> {
@@ -38,7 +37,9 @@ async function describeUses(hash: string): Promise<string> {
             return `${sceneName}: ${padIndexes.length > 1 ? 'pads' : 'pad'} ${padNumbers}`;
         });
     if (lines.length === 0) return 'No pad uses it. This cannot be undone.';
-    return ['These pads use it and will be cleared:', ...lines].join('\n');
+    return ['These pads use it and will be cleared:', ...lines, 'This cannot be undone.'].join(
+        '\n',
+    );
 }
 
 async function deleteSound({ hash, name }: Sound): Promise<void> {
@@ -50,10 +51,7 @@ async function deleteSound({ hash, name }: Sound): Promise<void> {
     });
     if (!isConfirmed) return;
     stopPreview();
-    await clearSoundFromSavedScenes(hash);
-    editScene((scene) => removeSound(scene, hash));
-    await removeLibrarySound(hash);
-    await collectAudioGarbage([hash]);
+    await deleteLibrarySound(hash);
 }
 
 export async function openSoundMenu(sound: Sound): Promise<void> {

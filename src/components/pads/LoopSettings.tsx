@@ -4,8 +4,8 @@ import { ToggleRow } from '@/components/ui/ToggleRow';
 import { useTheme } from '@/hooks/useTheme';
 import { getSelectionSeconds, MIN_LOOP_SECONDS, setSampleBars, setSampleKind } from '@/music/loops';
 import type { Sample } from '@/music/sample';
-import { type Changes, updateSample } from '@/music/sceneEdits';
-import { editScene, useScene } from '@/stores/sceneStore';
+import { editSample } from '@/stores/editorStore';
+import { useScene } from '@/stores/sceneStore';
 import type { SampleKind } from '@engine/protocol/enums';
 import { BarsRow } from './BarsRow';
 import { confirmLoopTrim } from './confirmLoopTrim';
@@ -14,12 +14,10 @@ import { SAMPLE_KIND_OPTIONS } from './padLabels';
 export function LoopSettings({ padIndex, sample }: { padIndex: number; sample: Sample }) {
     const { tw } = useTheme();
     const sceneBpm = useScene((scene) => scene.bpm);
-    const editSample = (changes: Changes<Sample>) =>
-        editScene((scene) => updateSample(scene, padIndex, changes));
 
     const changeKind = async (kind: SampleKind) => {
         const changedSample = setSampleKind(sample, kind, sceneBpm);
-        if (await confirmLoopTrim(sample, changedSample)) editSample(changedSample);
+        if (await confirmLoopTrim(sample, changedSample)) editSample(padIndex, () => changedSample);
     };
 
     return (
@@ -40,7 +38,9 @@ export function LoopSettings({ padIndex, sample }: { padIndex: number; sample: S
                     bars={sample.bars}
                     sourceBpm={sample.sourceBpm}
                     keepsPitch={sample.keepPitch}
-                    onChange={(bars) => editSample((current) => setSampleBars(current, bars))}
+                    onChange={(bars) =>
+                        editSample(padIndex, (current) => setSampleBars(current, bars))
+                    }
                 />
             )}
             {sample.sourceBpm !== null && (
@@ -48,7 +48,9 @@ export function LoopSettings({ padIndex, sample }: { padIndex: number; sample: S
                     label="Keep pitch"
                     detail="Follow the tempo without changing key"
                     value={sample.keepPitch}
-                    onChange={(keepPitch) => editSample({ keepPitch })}
+                    onChange={(keepPitch) =>
+                        editSample(padIndex, (current) => ({ ...current, keepPitch }))
+                    }
                 />
             )}
         </>

@@ -30,7 +30,13 @@ import { getSelectedPattern } from '@/music/tracks';
 import { showNotice } from '@/stores/noticeStore';
 import { type GestureId, useScene } from '@/stores/sceneStore';
 import { useSelectedPadIndex } from '@/stores/selectionStore';
-import { editPattern, useSequencerStore } from '@/stores/sequencerStore';
+import {
+    copySelectedPattern,
+    editPattern,
+    pasteCopiedPattern,
+    useSequencerStore,
+} from '@/stores/sequencerStore';
+import { formatCount } from '@/utils/format';
 import { navigateBack } from '@/utils/navigation';
 import { MAX_STEP_COUNT } from '@engine/protocol/limits';
 import { View } from 'react-native';
@@ -40,7 +46,7 @@ const FILLS = [2, 4].map((interval) => ({ interval, icon: createFillIcon(interva
 const STEP_LENGTH_OPTIONS = STEP_LENGTHS.map((value) => ({ value, label: value }));
 
 function formatStepCount(stepCount: number): string {
-    return stepCount === 1 ? '1 step' : `${stepCount} steps`;
+    return formatCount(stepCount, 'step');
 }
 
 function ActionTile({
@@ -75,8 +81,12 @@ function PatternActions({ padIndex, pattern }: { padIndex: number; pattern: Patt
     };
     const shiftSteps = (direction: -1 | 1) =>
         editPattern(padIndex, (current) => shiftPattern(current, direction));
+    const pastePattern = () => {
+        pasteCopiedPattern(padIndex);
+        navigateBack();
+    };
     const copyPattern = () => {
-        useSequencerStore.setState({ copiedPattern: pattern });
+        copySelectedPattern(padIndex);
         showNotice('Pattern copied');
         navigateBack();
     };
@@ -87,7 +97,7 @@ function PatternActions({ padIndex, pattern }: { padIndex: number; pattern: Patt
                 icon="clipboard-outline"
                 label="Paste"
                 disabled={!copiedPattern}
-                onPress={() => applyEdit((current) => copiedPattern ?? current)}
+                onPress={pastePattern}
             />
             <ActionTile
                 icon="duplicate-outline"
