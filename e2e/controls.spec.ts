@@ -20,7 +20,7 @@ test('Tab stays inside a sheet, and Escape closes it', async ({ app: { page } })
 });
 
 test('a downward drag closes a sheet', async ({ app }) => {
-    await app.touch.drag(app.page.getByRole('heading', { name: /Pattern A$/ }), { deltaY: 200 });
+    await app.touch.drag(app.page.getByRole('heading', { name: /^Pattern A/ }), { deltaY: 200 });
     await expect(app.page).toHaveURL('/');
 });
 

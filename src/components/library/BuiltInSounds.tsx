@@ -1,4 +1,5 @@
 import { Chip } from '@/components/ui/Chip';
+import { useLayout } from '@/hooks/useLayout';
 import { useTheme } from '@/hooks/useTheme';
 import { selectLibraryCategory, useLibraryTabStore } from '@/stores/libraryTabStore';
 import { FACTORY_SOUNDS, SOUND_CATEGORIES } from '@content/factory';
@@ -7,6 +8,7 @@ import { SoundList } from './SoundList';
 
 export function BuiltInSounds({ query }: { query: string }) {
     const { tw } = useTheme();
+    const { isTablet } = useLayout();
     const selectedCategory = useLibraryTabStore((state) => state.category);
     // A search covers every category.
     if (query.trim()) return <SoundList sounds={FACTORY_SOUNDS} query={query} />;
@@ -17,10 +19,10 @@ export function BuiltInSounds({ query }: { query: string }) {
     return (
         <>
             <ScrollView
-                horizontal
+                horizontal={!isTablet}
                 showsHorizontalScrollIndicator={false}
                 style={tw`shrink-0 grow-0`}
-                contentContainerStyle={tw`gap-2 px-4 py-1`}>
+                contentContainerStyle={[tw`flex-row gap-x-2 px-4 py-1`, isTablet && tw`flex-wrap`]}>
                 {[null, ...SOUND_CATEGORIES].map((category) => (
                     <Chip
                         key={category}

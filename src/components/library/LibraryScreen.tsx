@@ -68,7 +68,7 @@ function SoundBrowser() {
                 isCompact={!isTablet}
                 value={tab}
                 onChange={selectLibraryTab}
-                style={tw`border-b border-raised`}
+                style={isTablet && tw`border-b border-raised`}
             />
             <TabSounds key={tab} tab={tab} query={deferredQuery} />
         </View>
@@ -77,6 +77,7 @@ function SoundBrowser() {
 
 function TargetPads() {
     const { tw } = useTheme();
+    const { isLandscape } = useLayout();
     const hasPadPane = useHasPadPane();
     const padIndex = useSelectedPadIndex();
     if (!hasPadPane) {
@@ -90,7 +91,7 @@ function TargetPads() {
         );
     }
     return (
-        <View style={tw`flex-2 px-3 pb-2`}>
+        <View style={[tw`flex-2 px-3 pb-2`, !isLandscape && tw`border-t border-raised`]}>
             <AppText variant="label" tone="secondary" style={tw`px-1 py-2`}>
                 Sounds go to pad {padIndex + 1}
             </AppText>

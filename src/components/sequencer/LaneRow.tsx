@@ -78,7 +78,7 @@ const LaneCell = memo(function LaneCell({
             <View
                 style={[
                     tw`absolute inset-0.5 overflow-hidden rounded-lg`,
-                    value === null ? tw`border border-surface` : tw`bg-surface`,
+                    value === null ? tw`border border-raised` : tw`bg-surface`,
                 ]}>
                 {value !== null && <LaneBar {...barProps} value={value} />}
             </View>

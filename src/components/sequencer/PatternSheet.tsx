@@ -152,7 +152,7 @@ export function PatternSheet() {
             changePattern({ length }, gestureId),
     };
     return (
-        <Sheet title={`${getPadName(pad)} · Pattern ${VARIATION_NAMES[pad.variationIndex]}`}>
+        <Sheet title={`Pattern ${VARIATION_NAMES[pad.variationIndex]} · ${getPadName(pad)}`}>
             <PatternActions padIndex={padIndex} pattern={pattern} />
             <SectionHeader title="Length" />
             <View style={tw`flex-row items-center gap-3 px-5`}>

@@ -74,7 +74,7 @@ export function StepSheet({ stepNumber }: { stepNumber: number }) {
     const step = getStep(pattern, stepIndex);
     const address = { padIndex, stepIndex };
     return (
-        <Sheet title={`${getPadName(pad)} · Step ${stepIndex + 1}`}>
+        <Sheet title={`Step ${stepIndex + 1} · ${getPadName(pad)}`}>
             <ToggleRow
                 label="Play this step"
                 value={step.on}

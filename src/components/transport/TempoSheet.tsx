@@ -69,7 +69,7 @@ export function TempoSheet() {
                         formatValue={formatTempo}
                         onChange={setTempo}
                     />
-                    <View aria-hidden style={tw`-mt-2 flex-row justify-between px-2.5`}>
+                    <View aria-hidden style={tw`flex-row justify-between px-2.5`}>
                         {[MIN_BPM, 'BPM', MAX_BPM].map((text) => (
                             <AppText key={text} variant="caption" tone="secondary">
                                 {text}

@@ -1,3 +1,4 @@
+import { useLayout } from '@/hooks/useLayout';
 import { useTheme } from '@/hooks/useTheme';
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
@@ -17,13 +18,16 @@ interface EmptyStateProps {
 
 export function EmptyState({ icon, title, message, action, children }: EmptyStateProps) {
     const { tw, colors } = useTheme();
+    const { isShort } = useLayout();
     return (
         <ScrollView
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={tw`grow items-center justify-center gap-2 px-8 py-6`}>
-            <View style={tw`mb-2 h-20 w-20 items-center justify-center rounded-full bg-raised`}>
-                <Icon name={icon} size={36} color={colors.secondary} />
-            </View>
+            {!isShort && (
+                <View style={tw`mb-2 h-20 w-20 items-center justify-center rounded-full bg-raised`}>
+                    <Icon name={icon} size={36} color={colors.secondary} />
+                </View>
+            )}
             <AppText role="heading" aria-level={2} variant="title" style={tw`text-center`}>
                 {title}
             </AppText>

@@ -107,7 +107,7 @@ export function Sheet({
                                     role="heading"
                                     variant="heading"
                                     numberOfLines={1}
-                                    ellipsizeMode="middle"
+
                                     isCompact
                                     style={tw`flex-1 text-center`}>
                                     {title}
