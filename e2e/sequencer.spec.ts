@@ -152,7 +152,7 @@ test('chance, ratchets and nudge change what is heard', async ({ app }) => {
     await app.tap('Chance');
     await app.touch.drag(getSlider(app, 'Chance of step 2'), { deltaY: 60 });
     await app.touch.press(getStep(app, 3));
-    await expect(app.page.getByRole('dialog', { name: /Step 3$/ })).toBeVisible();
+    await expect(app.page.getByRole('dialog', { name: /^Step 3 / })).toBeVisible();
     await app.touch.release();
     await app.touch.drag(await locatePoint(getSlider(app, 'Nudge'), 0.1), { deltaX: 200 });
     await app.tap('Close');

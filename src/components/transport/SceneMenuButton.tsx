@@ -27,7 +27,7 @@ export function SceneMenuButton({ hasName }: { hasName: boolean }) {
                 <View
                     accessible
                     role="img"
-                    aria-label="Unsaved changes"
+                    aria-label="Unsaved edits"
                     style={tw`absolute right-0 top-0 h-3.5 w-3.5 rounded-full border-2 border-ground bg-accent`}
                 />
             )}
