@@ -6,7 +6,7 @@ import { ROOT_NOTE } from '@engine/protocol/limits';
 import { createEffectCommand } from './effectParameters';
 import { getEnvelopeValues } from './envelopeValues';
 import type { Pad } from './pad';
-import { encodePadMask } from './padMask';
+import { encodePadMask, PAD_INDEXES } from './padMask';
 import { createStep, getStepsPerBar, type Step } from './pattern';
 import type { Sample } from './sample';
 import { getSampleGain, getTuneSemitones } from './sampleEdits';
@@ -27,6 +27,7 @@ export function createSceneCommands(
     return [
         ...diffPart(previous, next, listGlobalCommands),
         ...diffPart(previous?.effectSlots, next.effectSlots, listEffectCommands),
+        ...(previous ? listSwapCommands(previous.pads, next.pads) : []),
         ...next.pads.flatMap((pad, index) => diffPad(previous?.pads[index], pad, index, getSlot)),
         ...diffPart(previous?.sections, next.sections, listSectionCommands),
         ...diffPart(previous?.song, next.song, listSongCommands),
@@ -102,6 +103,22 @@ function listSongCommands(song: Scene['song']): Command[] {
             ...entry,
         })),
     ];
+}
+
+/** Ignores the mute and the variation, which a section amends throughout the undo history. */
+function isSamePad(a: Pad, b: Pad): boolean {
+    return a.sample === b.sample && a.patterns === b.patterns;
+}
+
+/** Recognizes a swap, or its undo, so that what was playing plays on from its new pad. */
+function listSwapCommands(previous: Pad[], next: Pad[]): Command[] {
+    const changedIndexes = PAD_INDEXES.filter((index) => !isSamePad(previous[index], next[index]));
+    const [firstIndex, secondIndex] = changedIndexes;
+    const isSwap =
+        changedIndexes.length === 2 &&
+        isSamePad(previous[firstIndex], next[secondIndex]) &&
+        isSamePad(previous[secondIndex], next[firstIndex]);
+    return isSwap ? [{ type: 'swapPads', firstIndex, secondIndex }] : [];
 }
 
 function diffPad(previous: Pad | undefined, next: Pad, padIndex: number, getSlot: SlotLookup) {

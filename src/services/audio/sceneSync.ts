@@ -64,11 +64,8 @@ export function createSceneSync(onLoadsChange: (loads: SampleLoads) => void) {
     return {
         /** Stops playback, and sets the pads that Play starts. Files that failed are tried again. */
         openScene(scene: Scene): void {
-            sendScene(scene, [
-                { type: 'stop' },
-                { type: 'cutEffectTails' },
-                createActivePadsCommand(scene),
-            ]);
+            sendScene(scene, [{ type: 'stop' }, { type: 'cutEffectTails' }]);
+            sendCommands(createActivePadsCommand(scene));
             for (const [hash, { error }] of [...samples]) if (error) void loadSceneSample(hash);
             reportLoads();
         },
