@@ -1,6 +1,6 @@
 /** The shared sheet and fader, through the pattern sheet opened by its address. */
 import { expect, test } from './support/fixtures';
-import { getSlider } from './support/sequencer';
+import { getSlider } from './support/mixing';
 import { locatePoint } from './support/Touchscreen';
 
 test.beforeEach(async ({ app }) => {

@@ -155,6 +155,17 @@ test('companion loops play from a folder that is remembered', async ({ app, page
     await expectToneAfter(app, () => app.tap('Preview Groove 120bpm'));
 });
 
+test('an imported companion loop can be managed under Imported', async ({ app, page }) => {
+    await app.open('/library');
+    await grantDirectory(page, [createToneFile('Groove.wav', { seconds: 2, sampleRate: 8000 })]);
+    await app.tap('Companion loops');
+    await app.tap('Choose folder');
+    await app.tap('Use Groove');
+    await app.tap('Add to library');
+    await app.tap('Imported');
+    await expect(app.getButton('Options for Groove')).toBeVisible();
+});
+
 test('an unreadable device file shows its error', async ({ app, page }) => {
     await app.open('/library');
     await grantDirectory(page, [createToneFile('Float.wav', { seconds: 0.01, bitDepth: 32 })]);

@@ -150,3 +150,16 @@ test('a save on full storage says so, and succeeds once there is room', async ({
     await submitSceneName(app, 'Fits now');
     await expect(page.getByText('Saved “Fits now”')).toBeVisible();
 });
+
+test('Ctrl+Z does nothing while a dialog is open', async ({ app, page }) => {
+    await app.open('/tempo');
+    await app.tap('Faster');
+    await app.tap('Done');
+    await app.tap('Scene menu');
+    await app.tap('New');
+    await expect(page.getByRole('alertdialog')).toBeVisible();
+    await page.keyboard.press('Control+z');
+    await app.tap('Cancel');
+    await app.tap('Close');
+    await expect(app.getButton('Undo')).toBeEnabled();
+});

@@ -2,8 +2,9 @@ import { measurePeak, measureToneAmplitude } from '../test/support/analysis';
 import { createSignal } from '../test/support/signals';
 import { createTestPatterns, createTestSample, createTestScene } from '../test/support/testScenes';
 import { expect, test } from './support/fixtures';
+import { getSlider } from './support/mixing';
 import { openTestScene } from './support/scenes';
-import { findHits, getSlider, getStep, openToneScene, tapSteps } from './support/sequencer';
+import { findHits, getStep, openToneScene, tapSteps } from './support/sequencer';
 import { locatePoint } from './support/Touchscreen';
 
 const [KICK, SNARE, HAT, BASS] = [200, 1500, 4000, 600];

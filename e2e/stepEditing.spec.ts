@@ -1,14 +1,8 @@
 import { createTestPatterns } from '../test/support/testScenes';
 import { getCommitCount, installCommitCounter } from './support/commitCounter';
 import { expect, test } from './support/fixtures';
-import {
-    expectActiveSteps,
-    findHits,
-    getSlider,
-    getStep,
-    openToneScene,
-    tapSteps,
-} from './support/sequencer';
+import { getSlider } from './support/mixing';
+import { expectActiveSteps, findHits, getStep, openToneScene, tapSteps } from './support/sequencer';
 import { locatePoint } from './support/Touchscreen';
 
 const [KICK, SNARE] = [200, 1500];

@@ -1,6 +1,7 @@
 import type { Locator } from '@playwright/test';
 import { expect, test } from '../support/fixtures';
-import { getSlider, tapSteps } from '../support/sequencer';
+import { getSlider } from '../support/mixing';
+import { tapSteps } from '../support/sequencer';
 import { inspectRoutes } from './inspectRoutes';
 
 /** Presses the arrow key that leads towards the middle of the slider's range. */

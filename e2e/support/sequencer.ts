@@ -48,10 +48,6 @@ export function getStep(app: AppDriver, stepNumber: number): Locator {
     return app.getButton(new RegExp(`^Step ${stepNumber}, `));
 }
 
-export function getSlider(app: AppDriver, name: string): Locator {
-    return app.page.getByRole('slider', { name, exact: true });
-}
-
 export function getActiveSteps(app: AppDriver): Locator {
     return app.page.getByRole('button', { name: /^Step \d+, on/ });
 }

@@ -1,5 +1,6 @@
 import { DEFAULT_VELOCITY } from '@/music/pattern';
 import { sendCommands } from '@/services/audio/engine';
+import { getIsDialogOpen } from '@/stores/dialogStore';
 import { redoEdit, undoEdit } from '@/stores/sceneStore';
 import { selectPad } from '@/stores/selectionStore';
 import { getSetting } from '@/stores/settingsStore';
@@ -23,7 +24,8 @@ function pressPad(padIndex: number): void {
 function findShortcutAction(event: KeyboardEvent): (() => void) | null {
     if (event.target instanceof HTMLInputElement || event.altKey) return null;
     if (event.ctrlKey || event.metaKey) {
-        if (event.key.toLowerCase() !== 'z') return null;
+        // A dialog's answer applies to the scene as it was when the dialog opened.
+        if (event.key.toLowerCase() !== 'z' || getIsDialogOpen()) return null;
         return event.shiftKey ? redoEdit : undoEdit;
     }
     if (event.code === 'Space') return togglePlayback;

@@ -1,4 +1,5 @@
 /** What an offline render contains, and how a resampled loop goes onto a pad. */
+import { convertGainToDb } from '@/utils/decibels';
 import { SLOT_INDEXES } from './effects';
 import { describeSlotEffects, formatSlotName } from './effectText';
 import { getPadName, type Pad } from './pad';
@@ -9,14 +10,15 @@ import type { Sound } from './sample';
 import type { Scene } from './scene';
 import { updatePad, updateSample } from './sceneEdits';
 import { capturePadStates, isPadOnInSection, type PadStates } from './song';
+import { hasTrackSteps } from './tracks';
 
 const MAX_SAMPLE_GAIN_DB = 24;
 
 /** The pads that can sound without a touch: Loop pads, and pads with steps. */
 export function listClockedPads(pads: Pad[]): number[] {
     return PAD_INDEXES.filter((padIndex) => {
-        const { sample, playMode, patterns } = pads[padIndex];
-        return sample !== null && (playMode === 'loop' || patterns.some(hasSteps));
+        const pad = pads[padIndex];
+        return pad.sample !== null && (pad.playMode === 'loop' || hasTrackSteps(pad));
     });
 }
 
@@ -24,7 +26,7 @@ export function listClockedPads(pads: Pad[]): number[] {
 export function listSectionPads(pads: Pad[], section: PadStates): number[] {
     return listClockedPads(pads).filter((padIndex) => {
         const pad = pads[padIndex];
-        const playsAudioLoop = !pad.patterns.some(hasSteps);
+        const playsAudioLoop = !hasTrackSteps(pad);
         const playsSteps = hasSteps(pad.patterns[section.variationIndexes[padIndex]]);
         return isPadOnInSection(section, pad, padIndex) && (playsAudioLoop || playsSteps);
     });
@@ -63,7 +65,7 @@ export function isolatePads(scene: Scene, padIndexes: number[]): Scene {
     };
 }
 
-export interface Stem {
+interface Stem {
     kind: 'pad' | 'send';
     index: number;
     name: string;
@@ -95,6 +97,6 @@ export function listStems({ pads, effectSlots }: Scene, padIndexes: number[]): S
  */
 export function assignResampledLoop(scene: Scene, padIndex: number, sound: Sound): Scene {
     const assigned = assignSound(clearPad(scene, padIndex), padIndex, sound);
-    const gainDb = Math.min(20 * Math.log10(1 / scene.masterVolume), MAX_SAMPLE_GAIN_DB);
+    const gainDb = Math.min(convertGainToDb(1 / scene.masterVolume), MAX_SAMPLE_GAIN_DB);
     return updateSample(updatePad(assigned, padIndex, { volume: 1 }), padIndex, { gainDb });
 }

@@ -13,7 +13,7 @@ import { getSelectedPattern, updateSelectedPattern } from './tracks';
 const PHRASE_GAP_SECONDS = 2.5;
 const PHRASE_GAP_BARS = 2.25;
 
-export interface CaptureResult {
+interface CaptureResult {
     scene: Scene;
     bars: number;
 }

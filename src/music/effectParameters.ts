@@ -1,4 +1,5 @@
 /** What a position on an X/Y field means. The engine only ever sees the real units made here. */
+import { clampValue } from '@/utils/valueRange';
 import type { Command } from '@engine/protocol/commands';
 import { MIXER_COMMANDS } from '@engine/protocol/mixer';
 import type { Effect } from './scene';
@@ -31,7 +32,7 @@ function mapLinearly(position: number, { min, max }: Range): number {
 
 /** Clamps the result, since the engine rejects a value that rounding took out of range. */
 function mapExponentially(position: number, { min, max }: Range): number {
-    return Math.min(Math.max(min * (max / min) ** position, min), max);
+    return clampValue(min * (max / min) ** position, min, max);
 }
 
 export function getDelayTime(x: number) {

@@ -26,7 +26,7 @@ export const INITIAL_EFFECTS: Record<EffectType, Effect> = {
 const INITIAL_ADDITIVE_SEND = 0.4;
 
 /** Reverb and delay add to the dry sound. The other effects replace it. */
-export function isAdditiveEffect(type: EffectType): boolean {
+function isAdditiveEffect(type: EffectType): boolean {
     return type === 'reverb' || type === 'delay';
 }
 

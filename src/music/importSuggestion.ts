@@ -8,7 +8,7 @@ const MAX_UNLABELLED_LOOP_BARS = 32;
 const LOOP_WORDS = /loop|break|groove|bpm/i;
 const ONE_SHOT_WORDS = /shot|kick|snare|clap|crash|cymbal|(^|[^a-z])(hat|hit|rim|tom|ride|stab)/i;
 
-export interface ImportClues {
+interface ImportClues {
     name: string;
     seconds: number;
     /** From the ACID chunk, if the file has one. */
@@ -16,7 +16,7 @@ export interface ImportClues {
     isAcidOneShot: boolean;
 }
 
-export interface ImportSuggestion {
+interface ImportSuggestion {
     kind: SampleKind;
     bpm: number;
 }

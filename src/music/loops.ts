@@ -1,4 +1,5 @@
 /** How a sample's length, tempo and bar count relate. */
+import { clampValue } from '@/utils/valueRange';
 import type { SampleKind } from '@engine/protocol/enums';
 import { MAX_LOOP_BARS } from '@engine/protocol/limits';
 import type { Sample, Sound } from './sample';
@@ -36,7 +37,7 @@ export function getBarsSeconds(bars: number, bpm: number): number {
 
 /** The nearest power of two from 1 to 8, by ratio: 3 gives 4 and 6 gives 8. */
 export function roundBars(exactBars: number): number {
-    return Math.min(MAX_LOOP_BARS, Math.max(1, 2 ** Math.round(Math.log2(exactBars))));
+    return clampValue(2 ** Math.round(Math.log2(exactBars)), 1, MAX_LOOP_BARS);
 }
 
 export function exceedsLoopLimit(exactBars: number): boolean {

@@ -1,11 +1,11 @@
 import type { PlayMode } from '@engine/protocol/enums';
 import { getBarsSeconds, getSelectionSeconds, isAtLeastOneBar, setSampleKind } from './loops';
 import { createEmptyPad, type Pad } from './pad';
-import { hasSteps } from './pattern';
 import { removeUnknownSliceIds } from './patternEdits';
 import { createSample, type Sample, type Sound } from './sample';
 import type { Scene } from './scene';
 import { updatePad } from './sceneEdits';
+import { hasTrackSteps } from './tracks';
 
 /** A loop that was trimmed on import ends before its file does. */
 function createPadSample(sound: Sound): Sample {
@@ -17,7 +17,7 @@ function createPadSample(sound: Sound): Sample {
 
 /** A pad keeps its modes while it holds steps or the same kind of sound. */
 function chooseModes(pad: Pad, sound: Sound): Partial<Pad> {
-    if (pad.sample?.kind === sound.kind || pad.patterns.some(hasSteps)) return {};
+    if (pad.sample?.kind === sound.kind || hasTrackSteps(pad)) return {};
     return sound.kind === 'loop'
         ? { playMode: 'loop', startMode: 'nextBar' }
         : { playMode: 'oneShot', startMode: 'instant' };
@@ -47,11 +47,12 @@ export function assignSoundsToEmptyPads(scene: Scene, sounds: Sound[]): Scene {
 
 /** Loop mode turns a sample of about a bar or more into a loop, unless the pad loops its steps. */
 export function setPlayMode(scene: Scene, padIndex: number, playMode: PlayMode): Scene {
-    return updatePad(scene, padIndex, ({ sample, patterns }) => {
+    return updatePad(scene, padIndex, (pad) => {
+        const { sample } = pad;
         const becomesLoop =
             sample &&
             playMode === 'loop' &&
-            !patterns.some(hasSteps) &&
+            !hasTrackSteps(pad) &&
             isAtLeastOneBar(getSelectionSeconds(sample), sample.sourceBpm ?? scene.bpm);
         return {
             playMode,

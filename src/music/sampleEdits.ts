@@ -1,4 +1,5 @@
 /** Handles, Cut and Normalize. Each edit returns its input if nothing changes. */
+import { convertDbToGain } from '@/utils/decibels';
 import { clampValue } from '@/utils/valueRange';
 import { BEATS_PER_BAR, MAX_LOOP_BARS } from '@engine/protocol/limits';
 import { getBarsSeconds, MIN_LOOP_SECONDS } from './loops';
@@ -14,13 +15,9 @@ const NORMALIZED_PEAK_DB = -0.3;
 /** Each handle is rounded to a frame, so a whole number of beats can be off by this much. */
 const BEAT_TOLERANCE_FRAMES = 2;
 
-function convertToGain(decibels: number): number {
-    return 10 ** (decibels / 20);
-}
-
 /** Linear: the gain knob times the Normalize factor. */
 export function getSampleGain({ normalizeGain, gainDb }: Sample): number {
-    return normalizeGain * convertToGain(gainDb);
+    return normalizeGain * convertDbToGain(gainDb);
 }
 
 export function getTuneSemitones({ tuneSemis, tuneCents }: Sample): number {
@@ -107,6 +104,6 @@ export function restoreCutAudio(sample: Sample): Sample {
 /** `sourcePeak` is the file's linear peak between the handles. Silence is left alone. */
 export function normalizeSample(sample: Sample, sourcePeak: number): Sample {
     if (sourcePeak === 0) return sample;
-    const normalizeGain = convertToGain(NORMALIZED_PEAK_DB) / sourcePeak;
+    const normalizeGain = convertDbToGain(NORMALIZED_PEAK_DB) / sourcePeak;
     return applyChanges(sample, { normalizeGain, gainDb: 0 });
 }

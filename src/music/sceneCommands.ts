@@ -1,4 +1,5 @@
 /** Translates the scene document into engine commands. */
+import { areDeepEqual } from '@/utils/equality';
 import type { Command } from '@engine/protocol/commands';
 import { ENUMS } from '@engine/protocol/enums';
 import { NONE } from '@engine/protocol/fields';
@@ -46,10 +47,6 @@ export function createSectionStateCommands({ pads }: Scene): Command[] {
     ]);
 }
 
-function areCommandsEqual(a: Record<string, unknown>, b?: Record<string, unknown>): boolean {
-    return b !== undefined && Object.keys(a).every((key) => a[key] === b[key]);
-}
-
 /** `listCommands` must put the command for one setting at the same index for any part. */
 function diffPart<Part>(
     previous: Part | null | undefined,
@@ -59,7 +56,7 @@ function diffPart<Part>(
     if (previous === next) return [];
     const previousCommands = previous ? listCommands(previous) : [];
     return listCommands(next).filter(
-        (command, index) => !areCommandsEqual(command, previousCommands[index]),
+        (command, index) => !areDeepEqual(command, previousCommands[index]),
     );
 }
 

@@ -1,4 +1,5 @@
 /** The per-step values that lanes and the step sheet edit, each seen as an integer range. */
+import { formatSigned } from '@/utils/format';
 import { MAX_NOTE, MAX_RATCHET_COUNT, MAX_VELOCITY, ROOT_NOTE } from '@engine/protocol/limits';
 import { formatNote } from './notes';
 import type { Pad } from './pad';
@@ -83,8 +84,7 @@ const NUDGE: StepParameter = {
     defaultValue: 0,
     getValue: (step) => Math.round(step.nudge * 100),
     createChanges: (percent) => ({ nudge: percent / 100 }),
-    formatValue: (percent) =>
-        percent < 0 ? `−${-percent}%` : `${percent > 0 ? '+' : ''}${percent}%`,
+    formatValue: (percent) => `${formatSigned(percent)}%`,
 };
 
 type PadSound = Pick<Pad, 'sample' | 'keyboardMode'>;

@@ -1,7 +1,8 @@
+import { clampValue } from '@/utils/valueRange';
 import { MAX_BPM, MIN_BPM } from '@engine/protocol/limits';
 
 export function clampBpm(bpm: number): number {
-    return Math.min(MAX_BPM, Math.max(MIN_BPM, bpm));
+    return clampValue(bpm, MIN_BPM, MAX_BPM);
 }
 
 export function formatBpm(bpm: number): string {

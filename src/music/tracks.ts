@@ -1,6 +1,6 @@
 /** A track is a pad seen from the sequencer. Edits apply to its selected variation. */
 import type { Pad } from './pad';
-import type { Pattern, Step } from './pattern';
+import { hasSteps, type Pattern, type Step } from './pattern';
 import { type PatternEdit, removeUnknownSliceIds, updateStep } from './patternEdits';
 import type { Scene } from './scene';
 import { updatePad, updatePattern } from './sceneEdits';
@@ -14,6 +14,11 @@ export interface StepAddress {
 
 export function getSelectedPattern(pad: Pad): Pattern {
     return pad.patterns[pad.variationIndex];
+}
+
+/** Whether any variation has steps. */
+export function hasTrackSteps(pad: Pad): boolean {
+    return pad.patterns.some(hasSteps);
 }
 
 export function updateSelectedPattern(scene: Scene, padIndex: number, edit: PatternEdit): Scene {

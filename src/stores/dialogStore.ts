@@ -20,7 +20,6 @@ export interface TextRequest extends DialogText {
     label: string;
     initialValue?: string;
     confirmLabel?: string;
-    inputMode?: 'text' | 'numeric' | 'decimal';
     maxLength?: number;
     /** Returns the message to show beside the field, or null if `text` is valid. */
     validate?: (text: string) => string | null;
@@ -47,6 +46,10 @@ function enqueueDialog(request: DialogRequest): Promise<string | null> {
 
 export function useCurrentDialog(): PendingDialog | undefined {
     return useDialogStore((state) => state.queue[0]);
+}
+
+export function getIsDialogOpen(): boolean {
+    return useDialogStore.getState().queue.length > 0;
 }
 
 export function resolveDialog(dialog: PendingDialog, result: string | null): void {

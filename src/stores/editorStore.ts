@@ -6,11 +6,10 @@ import { updatePad } from '@/music/sceneEdits';
 import { applySampleEdit } from '@/music/slicePattern';
 import { DEFAULT_SENSITIVITY, listRegions, moveMarker } from '@/music/slices';
 import { readPeak, readZeroCrossing } from '@/services/audio/sampleAnalysis';
-import { getErrorMessage } from '@/utils/errors';
 import { formatCount } from '@/utils/format';
 import { create } from 'zustand';
 import { runWithProgress } from './jobProgressStore';
-import { showNotice } from './noticeStore';
+import { showErrorNotice, showNotice } from './noticeStore';
 import { editScene, type GestureId, getScene } from './sceneStore';
 
 /** Half a period of 40 Hz. */
@@ -137,7 +136,7 @@ export async function finishBoundaryMove(move: BoundaryMove): Promise<void> {
         moveBoundary({ ...move, snapFrames: 0 }, crossingFrame);
         lastDrag = null;
     } catch (error) {
-        showNotice(getErrorMessage(error), { isError: true });
+        showErrorNotice(error);
     }
 }
 
@@ -156,6 +155,6 @@ export async function normalizePadSample(padIndex: number): Promise<void> {
             isSameAudio(current) ? normalizeSample(current, peak) : current,
         );
     } catch (error) {
-        showNotice(getErrorMessage(error), { isError: true });
+        showErrorNotice(error);
     }
 }

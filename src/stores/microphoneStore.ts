@@ -2,7 +2,7 @@ import { getServices } from '@/services/services';
 import type { DeviceState } from '@engine/EngineHost';
 import { create } from 'zustand';
 
-export type MicrophoneState = DeviceState['input'];
+type MicrophoneState = DeviceState['input'];
 
 /** `closed` also covers the wait for permission. */
 export const useMicrophoneState = create<MicrophoneState>(() => 'closed');

@@ -9,13 +9,12 @@ import { getServices } from '@/services/services';
 import { type ExportedFile, writeExportFile } from '@/services/sharing/exportFile';
 import { saveFile } from '@/services/sharing/saveFile';
 import { shareFile } from '@/services/sharing/shareFile';
-import { getErrorMessage } from '@/utils/errors';
 import { exportRecording } from '@engine/jobs/recordingJobs';
 import { requestConfirmation } from './dialogStore';
 import { requireFullEdition } from './editionGate';
 import { runWithProgress } from './jobProgressStore';
 import { requestName } from './namePrompt';
-import { showNotice } from './noticeStore';
+import { showErrorNotice, showNotice } from './noticeStore';
 import { changeRecordings } from './recordingListStore';
 import {
     cueRecording,
@@ -27,7 +26,7 @@ import { getSetting } from './settingsStore';
 
 async function runGatedAction(action: () => Promise<void>): Promise<void> {
     if (!(await requireFullEdition('useRecordings'))) return;
-    await action().catch((error) => showNotice(getErrorMessage(error), { isError: true }));
+    await action().catch(showErrorNotice);
 }
 
 export function toggleRecordingPlayback({ id }: Recording): Promise<void> {

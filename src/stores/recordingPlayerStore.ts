@@ -2,11 +2,10 @@
 import { readStatusValue, sendCommands } from '@/services/audio/engine';
 import { getRecordingUri } from '@/services/recordings/sessionFiles';
 import { getServices } from '@/services/services';
-import { getErrorMessage } from '@/utils/errors';
 import { createTaskQueue } from '@/utils/taskQueue';
 import { createStreamId, streamRecording } from '@engine/jobs/recordingJobs';
 import { create } from 'zustand';
-import { showNotice } from './noticeStore';
+import { showErrorNotice } from './noticeStore';
 
 interface PlayerState {
     recordingId: string | null;
@@ -63,7 +62,7 @@ export function resumeRecording(): void {
         (error) => {
             if (signal.aborted) return;
             cueRecording(recordingId);
-            showNotice(getErrorMessage(error), { isError: true });
+            showErrorNotice(error);
         },
     );
 }

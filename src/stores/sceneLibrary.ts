@@ -83,7 +83,7 @@ export async function listStoredSceneHashes(): Promise<string[]> {
     return summaries.flatMap(listSummaryHashes);
 }
 
-export interface SoundUse {
+interface SoundUse {
     sceneId: string;
     sceneName: string;
     padIndexes: number[];

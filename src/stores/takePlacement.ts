@@ -6,7 +6,7 @@ import { readStatusValue, sendCommands } from '@/services/audio/engine';
 import { acquireSample } from '@/services/audio/sampleSlots';
 import {
     listUnstoredTakePaths,
-    type LoopTiming,
+    type LoopTakeLength,
     readTakeSound,
 } from '@/services/recordings/takeFiles';
 import { getIsFullEdition } from './editionStore';
@@ -16,7 +16,7 @@ import { editWithinLimit } from './padAssignment';
 interface FinishedTake {
     path: string;
     namePrefix: string;
-    loop: LoopTiming | null;
+    loop: LoopTakeLength | null;
     wasStartedInDemo: boolean;
 }
 

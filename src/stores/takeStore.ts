@@ -2,7 +2,7 @@
 import { findEmptyPadIndex } from '@/music/padEdits';
 import type { Sound } from '@/music/sample';
 import { sendCommands, subscribeToEngineEvent } from '@/services/audio/engine';
-import { createTakePath, type LoopTiming } from '@/services/recordings/takeFiles';
+import { createTakePath, type LoopTakeLength } from '@/services/recordings/takeFiles';
 import { getServices } from '@/services/services';
 import { getErrorMessage } from '@/utils/errors';
 import { createStreamId, type RecordJobArguments, recordStream } from '@engine/jobs/recordingJobs';
@@ -55,7 +55,11 @@ function guardTake(isLoop: boolean): () => void {
 }
 
 /** Never rejects, because a file whose writing failed still holds the audio up to there. */
-async function writeTake(streamId: number, loop: LoopTiming | null, path: string): Promise<void> {
+async function writeTake(
+    streamId: number,
+    loop: LoopTakeLength | null,
+    path: string,
+): Promise<void> {
     const { engineHost, fileStore } = getServices();
     const job: RecordJobArguments = loop
         ? { type: 'recordLoop', streamId, ...loop }
@@ -73,7 +77,7 @@ async function writeTake(streamId: number, loop: LoopTiming | null, path: string
     finishTake();
 }
 
-async function keepTake(streamId: number, loop: LoopTiming | null, padIndex: number) {
+async function keepTake(streamId: number, loop: LoopTakeLength | null, padIndex: number) {
     const isSceneStillOpen = createOpenSceneCheck();
     let hasClockStopped = false;
     const unsubscribe = subscribeToEngineEvent('clockStopped', () => (hasClockStopped = true));

@@ -1,4 +1,5 @@
 /** What launchApp() loads afresh. */
+export * from '@/components/library/libraryActions';
 export * from '@/services/audio-files/audioFiles';
 export * from '@/services/audio-files/garbageCollection';
 export * from '@/services/audio/engine';
@@ -7,6 +8,7 @@ export * from '@/services/services';
 export * from '@/stores/editionGate';
 export * from '@/stores/editionStore';
 export * from '@/stores/engineSync';
+export * from '@/stores/importStore';
 export * from '@/stores/libraryStore';
 export * from '@/stores/sampleLoadStore';
 export * from '@/stores/sceneActions';

@@ -95,3 +95,23 @@ test('deleting the sound of a soloed pad does not leave the other pads silenced'
     await app.deleteLibrarySound(SOUND.hash);
     expect(app.getScene().pads[0]).toMatchObject({ sample: null, solo: false });
 });
+
+test("a cancelled import releases the picker's copies of the files that it did not read", async () => {
+    const app = await launchLibrary(createDevice({ isOwned: false }));
+    const files = ['first.wav', 'second.wav'].map((name) => ({
+        name,
+        uri: pathToFileURL(path.join(createTestDirectory(), name)).href,
+    }));
+    app.user.pickWavFiles.mockResolvedValue(files);
+    app.user.navigate.mockImplementation(app.endImport);
+    await app.pickAndImportWavs();
+    expect(app.user.releasePickedFile).toHaveBeenCalledWith(files[1].uri);
+});
+
+test('a file picker that fails is reported', async () => {
+    const app = await launchLibrary(createDevice({ isOwned: false }));
+    const error = new Error('No space left on device');
+    app.user.pickWavFiles.mockRejectedValue(error);
+    await app.pickAndImportWavs();
+    expect(app.user.showErrorNotice).toHaveBeenCalledWith(error);
+});

@@ -34,8 +34,11 @@ function createUser() {
         requestConfirmation: jest.fn(async () => true),
         showMessage: jest.fn<(text: { title: string; message: string }) => void>(),
         showNotice: jest.fn(),
+        showErrorNotice: jest.fn(),
         navigate: jest.fn(),
         pickSceneFile: jest.fn<() => Promise<{ uri: string }>>(),
+        pickWavFiles: jest.fn<() => Promise<{ name: string; uri: string }[]>>(),
+        releasePickedFile: jest.fn(),
         shareFile: jest.fn<(file: ExportedFile) => void>(),
     };
 }
@@ -56,7 +59,7 @@ export async function launchApp(
     jest.doMock('@/stores/dialogStore', () => user);
     jest.doMock('@/stores/noticeStore', () => user);
     jest.doMock('@/services/pickers/pickFiles', () => user);
-    jest.doMock('@/services/pickers/releasePickedFile', () => ({ releasePickedFile() {} }));
+    jest.doMock('@/services/pickers/releasePickedFile', () => user);
     jest.doMock('@/services/sharing/shareFile', () => user);
 
     const modules = jest.requireActual<typeof import('./appModules')>('./appModules');

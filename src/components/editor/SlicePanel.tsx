@@ -8,7 +8,7 @@ import { useTheme } from '@/hooks/useTheme';
 import { MAX_SLICE_COUNT } from '@/music/sample';
 import { DEFAULT_SENSITIVITY, listRegions, sliceAtTransients, sliceEqually } from '@/music/slices';
 import { editSampleFromDragStart, getPadSample, useEditorStore } from '@/stores/editorStore';
-import { showNotice } from '@/stores/noticeStore';
+import { showErrorNotice, showNotice } from '@/stores/noticeStore';
 import type { GestureId } from '@/stores/sceneStore';
 import { useSequencerStore } from '@/stores/sequencerStore';
 import {
@@ -52,7 +52,7 @@ function AutoSliceControls({ padIndex, sample }: EditedPadProps) {
     const applySliceCount = (count: number, gestureId: GestureId | null) =>
         editSampleFromDragStart(padIndex, (current) => sliceEqually(current, count), gestureId);
     const markTransients = () => {
-        if (error) return showNotice(error.message, { isError: true });
+        if (error) return showErrorNotice(error);
         applySensitivity(sensitivity, null);
         if (getPadSample(padIndex)?.slices.length === 0) {
             showNotice(

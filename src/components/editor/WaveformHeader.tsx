@@ -8,6 +8,7 @@ import { getSelectionSeconds } from '@/music/loops';
 import type { Sample } from '@/music/sample';
 import { getFirstPlayedFrame, getSampleGain } from '@/music/sampleEdits';
 import { useEditorStore } from '@/stores/editorStore';
+import { convertGainToDb } from '@/utils/decibels';
 import { formatCount, formatDuration, formatSigned } from '@/utils/format';
 import type { Peaks } from '@engine/jobs/analysisJobs';
 import { View } from 'react-native';
@@ -34,7 +35,7 @@ function zoomToFrame(axis: FrameAxis, factor: number, focusFrame: number): void 
 
 function formatPeak(peak: number | null): string {
     if (peak === null) return 'Measuring peak…';
-    return peak === 0 ? 'Silence' : `Peak ${formatSigned(20 * Math.log10(peak), 1)} dBFS`;
+    return peak === 0 ? 'Silence' : `Peak ${formatSigned(convertGainToDb(peak), 1)} dBFS`;
 }
 
 function describeSelection(sample: Sample): string {

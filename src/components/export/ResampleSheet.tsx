@@ -11,7 +11,7 @@ import { listClockedPads, listPlayingPads } from '@/music/bounce';
 import { findEmptyPadIndex } from '@/music/padEdits';
 import { PAD_INDEXES } from '@/music/padMask';
 import { setPadIncluded } from '@/music/song';
-import { resampleToPad } from '@/stores/audioExport';
+import { resampleToPad } from '@/stores/resample';
 import { PAD_COUNT } from '@engine/protocol/limits';
 import { useState } from 'react';
 import { View } from 'react-native';

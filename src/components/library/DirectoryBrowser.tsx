@@ -62,7 +62,7 @@ export function DirectoryBrowser({ grant, purpose, query }: DirectoryBrowserProp
                 name={getSoundName(entry.name)}
                 detail="WAV file"
                 onPreview={() => void toggleFilePreview(previewKey, entry)}
-                onUse={() => openImportSheet([entry], sourceType)}
+                onUse={() => void openImportSheet([entry], sourceType)}
             />
         );
     };
@@ -84,7 +84,7 @@ export function DirectoryBrowser({ grant, purpose, query }: DirectoryBrowserProp
                         label="Import all"
                         isCompact
                         variant="link"
-                        onPress={() => openImportSheet(files, sourceType)}
+                        onPress={() => void openImportSheet(files, sourceType)}
                     />
                 )}
                 <IconButton

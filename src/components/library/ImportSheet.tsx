@@ -7,12 +7,11 @@ import { needsTrim } from '@/music/importDraft';
 import type { Sound } from '@/music/sample';
 import { confirmImport, endImport, listReadyItems, useImportStore } from '@/stores/importStore';
 import { selectLibraryTab } from '@/stores/libraryTabStore';
-import { showNotice } from '@/stores/noticeStore';
+import { showErrorNotice } from '@/stores/noticeStore';
 import { fillEmptyPads } from '@/stores/padAssignment';
 import { stopPreview } from '@/stores/previewStore';
 import { useScene } from '@/stores/sceneStore';
 import { useSelectedPadIndex } from '@/stores/selectionStore';
-import { getErrorMessage } from '@/utils/errors';
 import { navigateBack, returnToTabs } from '@/utils/navigation';
 import { useEffect } from 'react';
 import { FlatList, View } from 'react-native';
@@ -26,7 +25,7 @@ async function finishImport(assignSounds?: (sounds: Sound[]) => Promise<boolean>
         if (await assignSounds?.(sounds)) returnToTabs();
         else navigateBack();
     } catch (error) {
-        showNotice(getErrorMessage(error), { isError: true });
+        showErrorNotice(error);
     }
 }
 

@@ -24,6 +24,9 @@ const EMPTY_STATES = {
     ),
 };
 
+/** The Companion tab shows its directory, so the app's copies are renamed and deleted here. */
+const LISTED_SOURCE_TYPES = { imported: ['imported', 'companion'], recorded: ['recorded'] };
+
 interface UserSoundsProps {
     sourceType: keyof typeof EMPTY_STATES;
     query: string;
@@ -43,7 +46,9 @@ export function UserSounds({ sourceType, query }: UserSoundsProps) {
     }
     return (
         <SoundList
-            sounds={sounds.filter((sound) => sound.sourceType === sourceType)}
+            sounds={sounds.filter((sound) =>
+                LISTED_SOURCE_TYPES[sourceType].includes(sound.sourceType),
+            )}
             query={query}
             emptyState={EMPTY_STATES[sourceType]}
         />

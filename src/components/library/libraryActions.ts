@@ -1,23 +1,36 @@
 import type { Sound } from '@/music/sample';
 import type { ExternalFile } from '@/services/directories/ExternalDirectory';
 import { pickWavFiles } from '@/services/pickers/pickFiles';
+import { releasePickedFile } from '@/services/pickers/releasePickedFile';
 import { type ImportSourceType, startImport } from '@/stores/importStore';
+import { showErrorNotice } from '@/stores/noticeStore';
 import { assignSoundToPad } from '@/stores/padAssignment';
 import { stopPreview } from '@/stores/previewStore';
 import { getSelectedPadIndex } from '@/stores/selectionStore';
 import { router } from 'expo-router';
 
-export function openImportSheet(files: ExternalFile[], sourceType: ImportSourceType): void {
+/** Resolves once the files have been read, or the import has been cancelled. */
+export async function openImportSheet(
+    files: ExternalFile[],
+    sourceType: ImportSourceType,
+): Promise<void> {
     if (files.length === 0) return;
     stopPreview();
-    void startImport(files, sourceType);
+    const pendingImport = startImport(files, sourceType);
     router.navigate('/import');
+    await pendingImport;
 }
 
 export async function pickAndImportWavs(): Promise<void> {
-    const pickedFiles = await pickWavFiles();
-    const files = pickedFiles.map(({ name, uri }) => ({ name, openUri: async () => uri }));
-    openImportSheet(files, 'imported');
+    try {
+        const pickedFiles = await pickWavFiles();
+        const files = pickedFiles.map(({ name, uri }) => ({ name, openUri: async () => uri }));
+        await openImportSheet(files, 'imported');
+        // The picker has copied every file, also those that a cancelled import never opened.
+        for (const { uri } of pickedFiles) releasePickedFile(uri);
+    } catch (error) {
+        showErrorNotice(error);
+    }
 }
 
 export function assignToSelectedPad(sound: Sound): Promise<boolean> {

@@ -3,12 +3,11 @@ import type { Sound } from '@/music/sample';
 import { requestChoice, requestConfirmation } from '@/stores/dialogStore';
 import { renameLibrarySound } from '@/stores/libraryStore';
 import { requestName } from '@/stores/namePrompt';
-import { showNotice } from '@/stores/noticeStore';
+import { showErrorNotice } from '@/stores/noticeStore';
 import { stopPreview } from '@/stores/previewStore';
 import { listSoundUses } from '@/stores/sceneLibrary';
 import { getScene } from '@/stores/sceneStore';
 import { deleteLibrarySound } from '@/stores/soundDeletion';
-import { getErrorMessage } from '@/utils/errors';
 
 async function renameSound(sound: Sound): Promise<void> {
     const name = await requestName({
@@ -66,6 +65,6 @@ export async function openSoundMenu(sound: Sound): Promise<void> {
         if (choice === 'rename') await renameSound(sound);
         if (choice === 'delete') await deleteSound(sound);
     } catch (error) {
-        showNotice(getErrorMessage(error), { isError: true });
+        showErrorNotice(error);
     }
 }

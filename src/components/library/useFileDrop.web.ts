@@ -19,7 +19,7 @@ export function useFileDrop(viewRef: RefObject<HTMLElement | null>, padIndex: nu
             }));
             setIsHovered(false);
             selectPad(padIndex);
-            openImportSheet(files, 'imported');
+            void openImportSheet(files, 'imported');
         };
         viewRef.current?.addEventListener('dragenter', () => setIsHovered(true), { signal });
         viewRef.current?.addEventListener('dragleave', () => setIsHovered(false), { signal });

@@ -1,5 +1,5 @@
 import { useTheme } from '@/hooks/useTheme';
-import { clampValue } from '@/utils/valueRange';
+import { convertDbToMeterFraction, convertGainToDb } from '@/utils/decibels';
 import { type StyleProp, View, type ViewStyle } from 'react-native';
 import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
 
@@ -16,7 +16,7 @@ interface LevelMeterProps {
 export function LevelMeter({ level, color, style }: LevelMeterProps) {
     const { tw } = useTheme();
     const barStyle = useAnimatedStyle(() => ({
-        transform: [{ scaleY: clampValue(1 + (20 * Math.log10(level.get())) / RANGE_DB, 0, 1) }],
+        transform: [{ scaleY: convertDbToMeterFraction(convertGainToDb(level.get()), RANGE_DB) }],
     }));
     return (
         <View style={[tw`w-1 overflow-hidden rounded-full bg-ground`, style]}>

@@ -1,6 +1,7 @@
 import { Fader } from '@/components/ui/Fader';
 import type { ValueControlProps } from '@/components/ui/useValueControl';
 import { useTheme } from '@/hooks/useTheme';
+import { convertGainToDb } from '@/utils/decibels';
 import type { ReactNode } from 'react';
 
 type VolumeFaderProps = Pick<
@@ -14,7 +15,7 @@ type VolumeFaderProps = Pick<
 /** Short enough for a strip of 44 points. */
 function formatVolume(volume: number): string {
     if (volume === 0) return 'Off';
-    const attenuationDb = Math.round(-20 * Math.log10(volume));
+    const attenuationDb = Math.round(-convertGainToDb(volume));
     return attenuationDb === 0 ? '0dB' : `−${attenuationDb}dB`;
 }
 

@@ -2,7 +2,7 @@ import type { IconName } from '@/components/ui/Icon';
 import { getStatusSharedValue } from '@/hooks/useEngineStatus';
 import { useTheme } from '@/hooks/useTheme';
 import { getPadName, type Pad } from '@/music/pad';
-import { hasSteps } from '@/music/pattern';
+import { hasTrackSteps } from '@/music/tracks';
 import { useSampleLoadStore } from '@/stores/sampleLoadStore';
 import type { PadState } from '@engine/protocol/enums';
 import { View } from 'react-native';
@@ -24,7 +24,7 @@ function chooseBadge(pad: Pad, hasLoadFailed: boolean): IconName | null {
     if (hasLoadFailed) return 'alert-circle';
     if (pad.mute) return 'volume-mute';
     if (pad.solo) return 'headset';
-    return pad.patterns.some(hasSteps) ? 'ellipsis-horizontal' : null;
+    return hasTrackSteps(pad) ? 'ellipsis-horizontal' : null;
 }
 
 /** A lit copy of the face fades in over the resting one, so playing animates only an opacity. */

@@ -1,6 +1,7 @@
 import { AppText } from '@/components/ui/AppText';
 import { getStatusSharedValue, useStatusState } from '@/hooks/useEngineStatus';
 import { useTheme } from '@/hooks/useTheme';
+import { convertDbToMeterFraction, convertGainToDb } from '@/utils/decibels';
 import { formatSigned } from '@/utils/format';
 import { RECORDER_CONSTANTS } from '@engine/protocol/recorder';
 import { View } from 'react-native';
@@ -9,20 +10,17 @@ import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 const METER_RANGE_DB = 60;
 const { TRIGGER_THRESHOLD_DB } = RECORDER_CONSTANTS;
 
-function convertToMeterFraction(decibels: number): number {
-    'worklet';
-    return Math.min(1, Math.max(0, 1 + decibels / METER_RANGE_DB));
-}
-
 export function InputMeter({ isTriggerMode }: { isTriggerMode: boolean }) {
     const { tw, colors, padColors } = useTheme();
     const level = getStatusSharedValue('inputLevel');
     const isClipping = useStatusState('isInputClipping') !== 0;
     const fillStyle = useAnimatedStyle(() => ({
-        transform: [{ scaleX: convertToMeterFraction(20 * Math.log10(level.get())) }],
+        transform: [
+            { scaleX: convertDbToMeterFraction(convertGainToDb(level.get()), METER_RANGE_DB) },
+        ],
     }));
     const thresholdStyle = {
-        left: `${100 * convertToMeterFraction(TRIGGER_THRESHOLD_DB)}%`,
+        left: `${100 * convertDbToMeterFraction(TRIGGER_THRESHOLD_DB, METER_RANGE_DB)}%`,
     } as const;
 
     return (

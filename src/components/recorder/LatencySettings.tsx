@@ -6,9 +6,8 @@ import { getServices } from '@/services/services';
 import { requestConfirmation, showMessage } from '@/stores/dialogStore';
 import { runWithProgress } from '@/stores/jobProgressStore';
 import { calibrateLatency, type CalibrationResult } from '@/stores/latencyCalibration';
-import { showNotice } from '@/stores/noticeStore';
+import { showErrorNotice } from '@/stores/noticeStore';
 import { updateSettings, useSetting } from '@/stores/settingsStore';
-import { getErrorMessage } from '@/utils/errors';
 import { formatSigned } from '@/utils/format';
 import { RECORDER_CONSTANTS } from '@engine/protocol/recorder';
 import { useSyncExternalStore } from 'react';
@@ -52,7 +51,7 @@ async function runCalibration() {
         const result = await runWithProgress('Listening for clicks', calibrateLatency);
         if (result) await showMessage(describeResult(result));
     } catch (error) {
-        showNotice(getErrorMessage(error), { isError: true });
+        showErrorNotice(error);
     }
 }
 

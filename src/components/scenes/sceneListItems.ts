@@ -1,6 +1,7 @@
 import type { SceneListing } from '@/services/scenes/sceneRepository';
 import type { SceneSummary } from '@/services/scenes/sceneSummary';
 import { BUILT_IN_SUMMARIES } from '@/stores/sceneLibrary';
+import { filterByQuery } from '@/utils/search';
 
 export type SceneListItem = { key: string } & (
     | { type: 'header'; title: string }
@@ -18,13 +19,14 @@ export function createSceneListItems(
     recentScenes: SceneSummary[],
     query: string,
 ): SceneListItem[] {
-    const searchText = query.trim().toLowerCase();
     const createSection = (title: string, scenes: SceneSummary[]) =>
         addHeader(
             title,
-            scenes
-                .filter(({ name }) => name.toLowerCase().includes(searchText))
-                .map((summary) => ({ key: `${title}/${summary.id}`, type: 'scene', summary })),
+            filterByQuery(scenes, query, ({ name }) => name).map((summary) => ({
+                key: `${title}/${summary.id}`,
+                type: 'scene',
+                summary,
+            })),
         );
     const filterBySource = (source: SceneSummary['source']) =>
         summaries.filter((summary) => summary.source === source);
@@ -34,7 +36,7 @@ export function createSceneListItems(
         ...createSection('Downloaded', filterBySource('downloaded')),
         ...createSection('Your scenes', filterBySource('user')),
     ];
-    if (searchText) return matches;
+    if (query.trim()) return matches;
     return [
         ...createSection('Recent', recentScenes),
         ...matches,

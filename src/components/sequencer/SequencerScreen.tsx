@@ -3,18 +3,13 @@ import { AppText } from '@/components/ui/AppText';
 import { useLayout } from '@/hooks/useLayout';
 import { usePadIdentity } from '@/hooks/usePadIdentity';
 import { useTheme } from '@/hooks/useTheme';
-import type { Pad } from '@/music/pad';
-import { hasSteps } from '@/music/pattern';
+import { hasTrackSteps } from '@/music/tracks';
 import { useSelectedPadIndex } from '@/stores/selectionStore';
 import { auditionTrack } from '@/stores/sequencerStore';
 import { View } from 'react-native';
 import { PadPlayTools } from './PadPlayTools';
 import { TrackEditor } from './TrackEditor';
 import { TrackGrid } from './TrackGrid';
-
-function hasTrackSteps(pad: Pad): boolean {
-    return pad.patterns.some(hasSteps);
-}
 
 export function SequencerScreen() {
     const { tw } = useTheme();

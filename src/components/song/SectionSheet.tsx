@@ -7,10 +7,11 @@ import { Sheet } from '@/components/ui/Sheet';
 import { useTheme } from '@/hooks/useTheme';
 import { listClockedPads } from '@/music/bounce';
 import { getPadName } from '@/music/pad';
-import { hasSteps, VARIATION_NAMES } from '@/music/pattern';
+import { VARIATION_NAMES } from '@/music/pattern';
 import type { Section } from '@/music/scene';
 import { replaceItem } from '@/music/sceneEdits';
 import { deleteSection, isPadOnInSection, switchPadInSection, updateSection } from '@/music/song';
+import { hasTrackSteps } from '@/music/tracks';
 import { requestName } from '@/stores/namePrompt';
 import { editScene, useScene } from '@/stores/sceneStore';
 import { overwriteSection } from '@/stores/songStore';
@@ -38,7 +39,7 @@ function SectionPad({ section, sectionIndex, padIndex }: SectionProps & { padInd
     const { tw, padColors } = useTheme();
     const pad = useScene((scene) => scene.pads[padIndex]);
     const isOn = isPadOnInSection(section, pad, padIndex);
-    const hasVariations = pad.patterns.some(hasSteps);
+    const hasVariations = hasTrackSteps(pad);
     const selectVariation = (variationIndex: number) => {
         const variationIndexes = replaceItem(section.variationIndexes, padIndex, variationIndex);
         editScene((scene) => updateSection(scene, sectionIndex, { variationIndexes }));

@@ -56,7 +56,6 @@ function TextDialog({ request, onResolve }: RequestProps<TextRequest>) {
                 autoCorrect={false}
                 enterKeyHint="done"
                 label={request.label}
-                inputMode={request.inputMode}
                 maxLength={request.maxLength}
                 value={text}
                 error={error}

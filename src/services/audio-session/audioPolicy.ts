@@ -4,7 +4,7 @@ import { type Command, encodeCommands } from '@engine/protocol/commands';
 import { STATUS_OFFSETS } from '@engine/protocol/status';
 import type { AudioSession, AudioSessionEvent, BackgroundRecording } from './AudioSession';
 
-export interface AudioPolicyDependencies {
+interface AudioPolicyDependencies {
     engineHost: Pick<EngineHost, 'startOutput' | 'stopOutput' | 'sendBatch' | 'readStatus'>;
     audioSession: Pick<
         AudioSession,

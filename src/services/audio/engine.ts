@@ -5,7 +5,7 @@ import { type Command, encodeCommands } from '@engine/protocol/commands';
 import { decodeEvents, type EngineEvent } from '@engine/protocol/events';
 import { STATUS_OFFSETS, type StatusField } from '@engine/protocol/status';
 
-export type EngineEventOf<Type extends EngineEvent['type']> = Extract<EngineEvent, { type: Type }>;
+type EngineEventOf<Type extends EngineEvent['type']> = Extract<EngineEvent, { type: Type }>;
 
 /** The audio thread applies the commands together, between two blocks. */
 export function sendCommands(...commands: Command[]): void {

@@ -3,10 +3,9 @@
  * parameter, so that scripts can call.
  */
 import { getBarsSeconds } from '@/music/loops';
-import { PAD_INDEXES } from '@/music/padMask';
 import { listSceneHashes, type Scene } from '@/music/scene';
 import { createActivePadsCommand, createSceneCommands } from '@/music/sceneCommands';
-import { countSongBars } from '@/music/song';
+import { capturePadStates, countSongBars } from '@/music/song';
 import { estimateTailSeconds } from '@/music/tails';
 import type { FileUri, JobOptions } from '@engine/EngineHost';
 import { type JobHost, runJob } from '@engine/jobs/runJob';
@@ -33,13 +32,13 @@ export type RenderRange =
     /** The whole song and its tail. It must have an entry. */
     | { kind: 'song' };
 
-export interface RenderRequest {
+interface RenderRequest {
     scene: Scene;
     range: RenderRange;
     resolveAudioUri: (hash: string) => FileUri | Promise<FileUri>;
 }
 
-export interface StemFile {
+interface StemFile {
     /** A pad's whole post-fader signal, or what an effect slot changes. */
     kind: 'pad' | 'send';
     index: number;
@@ -159,12 +158,7 @@ function planLoop(scene: Scene, bars: number): RenderPlan {
     const frameCount = countFrames(bars, scene.bpm);
     const tailSeconds = Math.min(estimateTailSeconds(scene), MAX_LOOP_TAIL_SECONDS);
     const warmUpPassCount = Math.max(Math.ceil((tailSeconds * SAMPLE_RATE) / frameCount), 1);
-    const section = {
-        name: '',
-        activePadIndexes: scene.activePadIndexes,
-        mutedPadIndexes: PAD_INDEXES.filter((padIndex) => scene.pads[padIndex].mute),
-        variationIndexes: scene.pads.map((pad) => pad.variationIndex),
-    };
+    const section = { name: '', ...capturePadStates(scene) };
     // One more pass follows the kept one, because its first step may be nudged into it.
     const song = Array.from({ length: warmUpPassCount + 2 }, () => ({ sectionIndex: 0, bars }));
     // Within 0.002% of the scene's tempo, and makes each pass a whole number of frames.

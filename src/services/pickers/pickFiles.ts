@@ -2,7 +2,7 @@ import type { FileUri } from '@engine/EngineHost';
 import { type DocumentPickerOptions, getDocumentAsync } from 'expo-document-picker';
 
 /** Pass `uri` to releasePickedFile() after reading it. */
-export interface PickedFile {
+interface PickedFile {
     uri: FileUri;
     name: string;
 }

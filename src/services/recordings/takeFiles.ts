@@ -10,7 +10,7 @@ const TAKE_DIRECTORY = 'takes';
 /** What a take reads as if it ended before any audio was written. */
 const EMPTY_TAKE_ERRORS: JobErrorCode[] = ['emptyFile', 'notWav', 'missingAudio'];
 
-export interface LoopTiming {
+export interface LoopTakeLength {
     bars: number;
     bpm: number;
 }
@@ -31,7 +31,7 @@ export async function listUnstoredTakePaths(): Promise<string[]> {
 export async function readTakeSound(
     path: string,
     name: string,
-    loop: LoopTiming | null,
+    loop: LoopTakeLength | null,
 ): Promise<Sound | null> {
     const { engineHost, fileStore } = getServices();
     const info = await importWav(engineHost, fileStore.resolveUri(path), null).catch((error) => {
