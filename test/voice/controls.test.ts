@@ -162,6 +162,13 @@ describe('level', () => {
         expect(player.readStatus('voiceCount')).toBe(0);
     });
 
+    test('a decay added to a running loop counts from the start of the current pass', async () => {
+        const { left } = await playSample(createOneBarLoop(CONSTANT), 120_001, {
+            timeline: [[100_000, editSample({ decayMs: 5000 })]],
+        });
+        expect(left[120_000]).toBeCloseTo(0.5 * 0.9 ** 2, 3);
+    });
+
     test('a loop repeats its decay on every pass', async () => {
         const { left } = await playSample(createOneBarLoop(CONSTANT, { decayMs: 100 }), 105_600);
         expect(left[96_000]).toBe(0.5);
