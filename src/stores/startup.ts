@@ -1,3 +1,5 @@
+import { listSceneHashes } from '@/music/scene';
+import { resolveAudioUri } from '@/services/audio-files/audioFiles';
 import { collectAudioGarbage } from '@/services/audio-files/garbageCollection';
 import { create } from 'zustand';
 import { startAudioLifecycle } from './audioLifecycle';
@@ -5,6 +7,7 @@ import { startEngineSync } from './engineSync';
 import { startLibrary } from './libraryStore';
 import { startRecordingList } from './recordingListStore';
 import { startScenes } from './sceneStartup';
+import { getScene } from './sceneStore';
 import { startStepRecording } from './stepRecordingStore';
 import { recoverTakes } from './takePlacement';
 
@@ -33,6 +36,8 @@ export async function startApp(): Promise<void> {
     }
     startEngineSync();
     startStepRecording();
+    // A sample starts to decode once its file is located, which the first render would hold up.
+    await Promise.allSettled(listSceneHashes(getScene()).map(resolveAudioUri));
     useStartupState.setState('ready');
     await startBackgroundStores();
 }

@@ -25,7 +25,7 @@ import { beginLaneStroke, convertPointToPosition } from './laneStrokes';
 import { Playhead } from './Playhead';
 import { useFrameAxis } from './useFrameAxis';
 
-const LaneCanvas = createLazySkiaComponent(() => import('./LaneCanvas'));
+const LaneCanvas = createLazySkiaComponent((canvases) => canvases.LaneCanvas);
 
 const KEY_STEP = 0.1;
 const LANES = {

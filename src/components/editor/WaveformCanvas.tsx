@@ -21,7 +21,7 @@ interface WaveformCanvasProps {
     overview: Peaks | null;
     detail: Peaks | null;
     gain: number;
-    envelope: EnvelopeShape;
+    envelope: EnvelopeShape | null;
     color: string;
 }
 
@@ -40,7 +40,9 @@ export default function WaveformCanvas(props: WaveformCanvasProps) {
     const dots = useDerivedValue(() =>
         getFramesPerPoint(axis) * MIN_DOT_SPACING < 1 ? listSampleDots(columns.get()) : [],
     );
-    const envelopePoints = useDerivedValue(() => listEnvelopePoints(axis, height, envelope));
+    const envelopePoints = useDerivedValue(() =>
+        envelope ? listEnvelopePoints(axis, height, envelope) : [],
+    );
 
     return (
         <Canvas style={{ width: axis.width, height }}>

@@ -17,7 +17,7 @@ import { listRulerTicks } from './rulerTicks';
 import { useVisibleRange } from './useVisibleRange';
 import type { FrameAxis } from './viewport';
 
-const WaveformCanvas = createLazySkiaComponent(() => import('./WaveformCanvas'));
+const WaveformCanvas = createLazySkiaComponent((canvases) => canvases.WaveformCanvas);
 
 interface WaveformPlotProps {
     axis: FrameAxis;
@@ -37,6 +37,14 @@ export function WaveformPlot({ axis, height, sample, overview, palette }: Wavefo
         findSliceIndex(sample.slices, focusFrame ?? NONE),
     );
     const selectedSlice = selectedIndex < 0 ? null : sample.slices[selectedIndex];
+    const envelope = {
+        firstFrame: getFirstPlayedFrame(sample),
+        frameCount: sample.endFrame - sample.startFrame,
+        attackFrames: sample.attackMs * framesPerMs,
+        decayFrames: sample.decayMs * framesPerMs,
+    };
+    // Without an envelope the canvas ignores the handles, so dragging one does not redraw it.
+    const hasEnvelope = sample.attackMs > 0 || sample.decayMs > 0;
     const shadeStyle = tw`bg-surface opacity-75`;
 
     return (
@@ -71,12 +79,7 @@ export function WaveformPlot({ axis, height, sample, overview, palette }: Wavefo
                 overview={overview}
                 detail={detail}
                 gain={getSampleGain(sample)}
-                envelope={{
-                    firstFrame: getFirstPlayedFrame(sample),
-                    frameCount: sample.endFrame - sample.startFrame,
-                    attackFrames: sample.attackMs * framesPerMs,
-                    decayFrames: sample.decayMs * framesPerMs,
-                }}
+                envelope={hasEnvelope ? envelope : null}
                 color={scheme === 'dark' ? palette.lit : palette.text}
             />
             <FrameSpan

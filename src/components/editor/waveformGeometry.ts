@@ -120,7 +120,6 @@ export function listSampleDots(columns: Column[]): Point[] {
 export function listEnvelopePoints(axis: FrameAxis, height: number, shape: EnvelopeShape): Point[] {
     'worklet';
     const { firstFrame, frameCount, attackFrames, decayFrames } = shape;
-    if (attackFrames === 0 && decayFrames === 0) return [];
     const createPoint = (offset: number) => {
         const decayLevel = decayFrames > 0 ? (1 - (offset - attackFrames) / decayFrames) ** 2 : 1;
         return {

@@ -16,7 +16,7 @@ import { Icon } from './Icon';
 import { createResetGesture } from './resetGesture';
 import type { FieldCurve, FieldPoint } from './XYFieldCanvas';
 
-const XYFieldCanvas = createLazySkiaComponent(() => import('./XYFieldCanvas'));
+const XYFieldCanvas = createLazySkiaComponent((canvases) => canvases.XYFieldCanvas);
 
 /** In points. The extremes lie this far inside the edges, where a finger can reach them. */
 const EDGE_INSET = 18;

@@ -24,11 +24,11 @@ function LoadFailure() {
 
 /**
  * Wraps a component that draws with Skia; it renders nothing until Skia is ready. In a browser
- * the Skia package binds to CanvasKit when it is evaluated, so only modules behind
- * `importComponent` may import it.
+ * the Skia package binds to CanvasKit when it is evaluated, so only the modules of skiaCanvases
+ * may import it.
  */
 export function createLazySkiaComponent<Props extends object>(
-    importComponent: () => Promise<{ default: ComponentType<Props> }>,
+    selectComponent: (canvases: typeof import('./skiaCanvases')) => ComponentType<Props>,
 ): ComponentType<Props> {
     // Not React.lazy: Suspense holds back content until 300 ms after it has shown its fallback.
     const useLoadedComponent = create<{ component?: ComponentType<Props> }>(() => ({}));
@@ -36,12 +36,13 @@ export function createLazySkiaComponent<Props extends object>(
 
     function loadComponent() {
         pendingLoad ??= loadSkia()
-            .then(importComponent)
+            .then(() => import('./skiaCanvases'))
+            .then(selectComponent)
             .catch((error) => {
                 console.warn('A Skia component failed to load', error);
-                return { default: LoadFailure };
+                return LoadFailure;
             })
-            .then((module) => useLoadedComponent.setState({ component: module.default }));
+            .then((component) => useLoadedComponent.setState({ component }));
     }
 
     return function LazySkiaComponent(props: Props) {
