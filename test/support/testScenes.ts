@@ -67,11 +67,14 @@ export function createTestPatterns(...variations: PatternChanges[]): Pattern[] {
     });
 }
 
-/** The distinct WAV files that the scene uses, factory sounds among them. */
+/** The file of a test sample or of a factory sound. */
+export function getTestWav(hash: string): Buffer {
+    return wavsByHash.get(hash) ?? readFileSync(getFactoryAudioPath(hash));
+}
+
+/** The distinct WAV files that the scene uses. */
 export function listTestWavs(scene: Scene): Buffer[] {
-    return listSceneHashes(scene).map(
-        (hash) => wavsByHash.get(hash) ?? readFileSync(getFactoryAudioPath(hash)),
-    );
+    return listSceneHashes(scene).map(getTestWav);
 }
 
 /** Gives `run` a temporary directory, and the files of test samples and of factory sounds. */
