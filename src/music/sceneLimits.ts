@@ -7,7 +7,7 @@ const MAX_SCENE_BYTES = 512_000_000;
 const FILE_OVERHEAD_BYTES = 8_000_000;
 
 export const SCENE_LIMIT_MESSAGE =
-    'A scene holds up to 512 MB of audio. Clear a pad that has a long sample, then try again.';
+    'A scene’s audio can take up to 512 MB of memory. Clear a pad that has a long sample, then try again.';
 
 function countPcmBytes({ frames, channels, bitDepth }: Sound): number {
     return frames * channels * Math.ceil(bitDepth / 8);
@@ -21,9 +21,8 @@ function sumValues(values: number[]): number {
 export function exceedsSceneLimit(scene: Scene): boolean {
     const samples = scene.pads.flatMap((pad) => pad.sample ?? []);
     const sounds = [...new Map(samples.map((sample) => [sample.hash, sample])).values()];
-    const memoryBytes = sounds.map(estimateSampleBytes);
-    // A host holds a second copy of the sample that it is loading.
-    const peakMemoryBytes = sumValues(memoryBytes) + Math.max(0, ...memoryBytes);
+    // An export or a resample loads a second copy of every sample.
+    const peakMemoryBytes = 2 * sumValues(sounds.map(estimateSampleBytes));
     const fileBytes = sumValues(sounds.map(countPcmBytes)) + FILE_OVERHEAD_BYTES;
     return Math.max(peakMemoryBytes, fileBytes) > MAX_SCENE_BYTES;
 }

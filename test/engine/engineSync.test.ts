@@ -1,3 +1,4 @@
+import { swapPads } from '@/music/padEdits';
 import { createSample } from '@/music/sample';
 import { listSceneHashes, type Scene } from '@/music/scene';
 import { updatePad, updateSample } from '@/music/sceneEdits';
@@ -25,7 +26,7 @@ import { PLAY, renderTimeline } from '../support/scenePlayer';
 import { createTestHost } from '../support/testHost';
 import { createTestScene } from '../support/testScenes';
 import { installTestServices } from '../support/testServices';
-import { BAR, BEAT, createClickTrack, createSection } from './fixtures';
+import { BAR, BEAT, createClickTrack, createSection, MILLISECOND } from './fixtures';
 
 const [FIRST_SCENE, SECOND_SCENE] = BUILT_IN_SCENES;
 const MISSING_HASH = '0'.repeat(64);
@@ -121,6 +122,28 @@ describe('the scene sync', () => {
         editScene((scene) => deleteSection(scene, 0));
         host.render(BAR);
         expect(measurePeak(host.render(BAR).left)).toBeGreaterThan(0.01);
+    });
+
+    test('ignores a section that the previous scene was starting', async () => {
+        const sections = [createSection(0, { mutedPadIndexes: [3] })];
+        await openScene(createTestScene([], { sections }));
+        sendCommands(PLAY);
+        host.render(BEAT);
+        sendCommands({ type: 'launchSection', sectionIndex: 0 });
+        host.render(3 * BEAT - MILLISECOND);
+        await openScene(createTestScene([], { sections }));
+        host.render(BEAT);
+        expect(getScene().pads[3].mute).toBe(false);
+    });
+
+    test("keeps a section's mute with its pad when a swap is undone", async () => {
+        const sections = [createSection(0, { mutedPadIndexes: [0] })];
+        await openScene(createTestScene([], { sections }));
+        editScene((scene) => swapPads(scene, 0, 1));
+        sendCommands({ type: 'launchSection', sectionIndex: 0 });
+        host.render(1);
+        undoEdit();
+        expect(getScene().pads.slice(0, 2)).toMatchObject([{ mute: true }, { mute: false }]);
     });
 });
 

@@ -100,6 +100,13 @@ describe('the scene limit', () => {
         ).toBe(false);
     });
 
+    test('counts the copy of every sample that an export loads', () => {
+        const sounds = [...'abcd'].map((digit) =>
+            createSound(180, { hash: digit.repeat(64), channels: 2 }),
+        );
+        expect(exceedsSceneLimit(assignSoundsToEmptyPads(EMPTY_SCENE, sounds))).toBe(true);
+    });
+
     test('refuses a second such file', () => {
         const sounds = [longSound, { ...longSound, hash: 'b'.repeat(64) }];
         expect(exceedsSceneLimit(assignSoundsToEmptyPads(EMPTY_SCENE, sounds))).toBe(true);
