@@ -18,8 +18,6 @@ interface ScreenProps {
     isScrollable?: boolean;
     /** Lifts the width limit, for instruments and multi-column layouts. */
     isFullWidth?: boolean;
-    /** Replaces the default, which navigates back. */
-    onBack?: () => void;
 }
 
 /** The frame of a pushed route. Content is edge to edge, as rows expect. */
@@ -30,7 +28,6 @@ export function Screen({
     footer,
     isScrollable = false,
     isFullWidth = false,
-    onBack = navigateBack,
 }: ScreenProps) {
     const { tw } = useTheme();
     useDocumentTitle(title);
@@ -38,7 +35,12 @@ export function Screen({
         <KeyboardAvoidingView role="main" behavior="padding" style={tw`flex-1 bg-ground`}>
             <SafeAreaView style={[tw`w-full flex-1 self-center`, !isFullWidth && tw`max-w-200`]}>
                 <View style={tw`min-h-14 flex-row items-center gap-1 pl-1 pr-3`}>
-                    <IconButton icon="chevron-back" label="Back" iconSize={24} onPress={onBack} />
+                    <IconButton
+                        icon="chevron-back"
+                        label="Back"
+                        iconSize={24}
+                        onPress={navigateBack}
+                    />
                     <AppText
                         role="heading"
                         variant="title"

@@ -6,12 +6,7 @@ import { useIsFocused } from 'expo-router';
 import { type ReactNode, useEffect } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import Animated, {
-    useAnimatedStyle,
-    useSharedValue,
-    withDelay,
-    withTiming,
-} from 'react-native-reanimated';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 import { AppText } from './AppText';
@@ -21,7 +16,6 @@ import { Scrim } from './Scrim';
 
 const ENTRY_OFFSET = 16;
 const SETTLE_TIMING = { duration: 160 };
-const CLOSE_TRANSITION_MS = 400;
 const DISMISS_DISTANCE = 90;
 /** In points per second. */
 const DISMISS_VELOCITY = 900;
@@ -29,25 +23,14 @@ const DISMISS_VELOCITY = 900;
 interface SheetProps {
     title: string;
     children: ReactNode;
-    /** A control at the leading edge of the header. */
-    headerLeft?: ReactNode;
     /** Stays in view below the scrolling content. */
     footer?: ReactNode;
     /** Pass false if the content is a list that scrolls itself. */
     isScrollable?: boolean;
-    /** Replaces the default, which navigates back. */
-    onClose?: () => void;
 }
 
 /** The panel of a transparent-modal route. Content is edge to edge, as rows expect. */
-export function Sheet({
-    title,
-    children,
-    headerLeft,
-    footer,
-    isScrollable = true,
-    onClose = navigateBack,
-}: SheetProps) {
+export function Sheet({ title, children, footer, isScrollable = true }: SheetProps) {
     const { tw, colors } = useTheme();
     const { isTablet, isShort } = useLayout();
     const insets = useSafeAreaInsets();
@@ -62,11 +45,8 @@ export function Sheet({
         .onUpdate(({ translationY }) => offset.set(Math.max(0, translationY)))
         .onEnd(({ translationY, velocityY }, isSuccess) => {
             const isDismissal = translationY > DISMISS_DISTANCE || velocityY > DISMISS_VELOCITY;
-            if (isSuccess && isDismissal) scheduleOnRN(onClose);
-            // Also after a dismissal, because `onClose` may ask first and keep the sheet open.
-            offset.set(
-                withDelay(isDismissal ? CLOSE_TRANSITION_MS : 0, withTiming(0, SETTLE_TIMING)),
-            );
+            if (isSuccess && isDismissal) scheduleOnRN(navigateBack);
+            else offset.set(withTiming(0, SETTLE_TIMING));
         });
     const offsetStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
 
@@ -82,7 +62,7 @@ export function Sheet({
                     paddingRight: insets.right,
                 },
             ]}>
-            <Scrim onPress={onClose} />
+            <Scrim onPress={navigateBack} />
             <Animated.View
                 style={[
                     tw`w-full shrink`,
@@ -93,7 +73,7 @@ export function Sheet({
                 <ModalPanel
                     label={title}
                     isActive={isFocused}
-                    onDismiss={onClose}
+                    onDismiss={navigateBack}
                     style={[
                         tw`shrink overflow-hidden rounded-t-[20px] bg-surface`,
                         isTablet ? tw`rounded-b-[20px]` : { paddingBottom: insets.bottom },
@@ -101,8 +81,7 @@ export function Sheet({
                     <GestureDetector gesture={drag}>
                         <View style={tw`px-2 pb-1 pt-2`}>
                             <View style={tw`h-1 w-10 self-center rounded-full bg-line`} />
-                            <View style={tw`flex-row items-center gap-1`}>
-                                <View style={tw`min-w-11`}>{headerLeft}</View>
+                            <View style={tw`flex-row items-center gap-1 pl-12`}>
                                 <AppText
                                     role="heading"
                                     variant="heading"
@@ -116,7 +95,7 @@ export function Sheet({
                                     icon="close"
                                     label="Close"
                                     color={colors.secondary}
-                                    onPress={onClose}
+                                    onPress={navigateBack}
                                 />
                             </View>
                         </View>

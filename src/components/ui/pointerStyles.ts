@@ -4,5 +4,4 @@ import { StyleSheet } from 'react-native';
 export const pointerStyles = StyleSheet.create({
     none: { pointerEvents: 'none' },
     childrenOnly: { pointerEvents: 'box-none' },
-    selfOnly: { pointerEvents: 'box-only' },
 });
