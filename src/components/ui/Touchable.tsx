@@ -6,7 +6,8 @@ import { Gesture, GestureDetector, PointerType } from 'react-native-gesture-hand
 import { triggerHaptic } from './haptics';
 
 const MAX_TAP_DISTANCE = 14;
-const MAX_TAP_DURATION_MS = 60_000;
+/** In a browser, an abandoned tap's timer keeps its unmounted screen in memory for this long. */
+const MAX_TAP_DURATION_MS = 10_000;
 
 export interface TouchableProps extends ViewProps {
     onPress?: () => void;
