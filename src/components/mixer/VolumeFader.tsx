@@ -2,6 +2,7 @@ import { Fader } from '@/components/ui/Fader';
 import type { ValueControlProps } from '@/components/ui/useValueControl';
 import { useTheme } from '@/hooks/useTheme';
 import { convertGainToDb } from '@/utils/decibels';
+import { formatSigned } from '@/utils/format';
 import type { ReactNode } from 'react';
 
 type VolumeFaderProps = Pick<
@@ -19,6 +20,11 @@ function formatVolume(volume: number): string {
     return attenuationDb === 0 ? '0dB' : `−${attenuationDb}dB`;
 }
 
+/** Precise enough that every key step speaks a new value. */
+function formatSpokenVolume(volume: number): string {
+    return volume === 0 ? 'Off' : `${formatSigned(convertGainToDb(volume), 1)} dB`;
+}
+
 export function VolumeFader(props: VolumeFaderProps) {
     const { tw } = useTheme();
     return (
@@ -30,6 +36,7 @@ export function VolumeFader(props: VolumeFaderProps) {
             keyStep={0.05}
             exponent={2}
             formatValue={formatVolume}
+            formatSpokenValue={formatSpokenVolume}
             style={tw`flex-1`}
             {...props}
         />

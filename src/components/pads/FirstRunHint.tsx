@@ -2,6 +2,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
 import { useTheme } from '@/hooks/useTheme';
+import { useScene } from '@/stores/sceneStore';
 import { updateSettings, useSetting } from '@/stores/settingsStore';
 import { View } from 'react-native';
 
@@ -15,7 +16,8 @@ const HINTS = [
 export function FirstRunHint() {
     const { tw, colors } = useTheme();
     const hintIndex = useSetting('dismissedHintCount');
-    if (hintIndex >= HINTS.length) return null;
+    const isSceneEmpty = useScene(({ pads }) => pads.every((pad) => pad.sample === null));
+    if (isSceneEmpty || hintIndex >= HINTS.length) return null;
     return (
         <View role="note" style={tw`mx-1 mt-1 flex-row items-center gap-2 pl-2`}>
             <Icon name="bulb-outline" size={18} color={colors.secondary} />

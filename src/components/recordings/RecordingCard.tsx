@@ -6,6 +6,7 @@ import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Touchable } from '@/components/ui/Touchable';
 import { useTheme } from '@/hooks/useTheme';
 import type { Recording } from '@/services/recordings/sessionFiles';
+import { useIsFullEdition } from '@/stores/editionStore';
 import {
     deleteRecording,
     renameRecording,
@@ -33,6 +34,7 @@ const CHANNEL_OPTIONS = [
 
 function RecordingActions({ recording }: { recording: Recording }) {
     const { tw, colors } = useTheme();
+    const isFull = useIsFullEdition();
     const channels = useSetting('sessionExportChannels');
     return (
         <>
@@ -52,7 +54,7 @@ function RecordingActions({ recording }: { recording: Recording }) {
                 <Button
                     label="Export WAV"
                     isCompact
-                    icon="download-outline"
+                    icon={isFull ? 'download-outline' : 'lock-closed'}
                     variant="inverse"
                     onPress={() => saveRecordingAsWav(recording)}
                     style={tw`flex-1 px-2`}
