@@ -64,7 +64,7 @@ function describeCaptureFault(code: string, name: string, value: unknown): strin
             return `calls ${name}${memberPath}, which is not a worklet, or is declared after it`;
         }
     }
-    const isPassedOn = new RegExp(`(?<!scheduleOnRN)\\(${name}[,)]`).test(body);
+    const isPassedOn = new RegExp(`(?<!scheduleOnRN)[(,]${name}[,)]`).test(body);
     return typeof value === 'function' && isPassedOn
         ? `passes on ${name}, which is not a worklet`
         : null;
