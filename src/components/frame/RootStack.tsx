@@ -5,6 +5,7 @@ import { useTheme } from '@/hooks/useTheme';
 import { useUnsavedWorkGuard } from '@/hooks/useUnsavedWorkGuard';
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { Stack } from 'expo-router';
+import { useDetachedViewCleanup } from './useDetachedViewCleanup';
 import { useReducedMotion } from 'react-native-reanimated';
 import { RouteFrame } from './RouteFrame';
 
@@ -23,6 +24,7 @@ export function RootStack() {
     useStatusPolling();
     useKeyboardShortcuts();
     useUnsavedWorkGuard();
+    useDetachedViewCleanup();
 
     // A full-screen back swipe would take slides away from the piano keys and the faders.
     const screenOptions = {

@@ -1,5 +1,6 @@
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
+import { pointerStyles } from '@/components/ui/pointerStyles';
 import { useTheme } from '@/hooks/useTheme';
 import type { PadColor } from '@/music/pad';
 import type { Step } from '@/music/pattern';
@@ -60,6 +61,8 @@ export const StepCell = memo(function StepCell({
                 style={[
                     tw`absolute inset-0.5 items-center justify-center gap-0.5 rounded-lg`,
                     { backgroundColor: step ? lit : offColor },
+                    // A browser cannot capture a pointer on a dot that the stroke has erased.
+                    pointerStyles.none,
                 ]}>
                 {!isOverview && (
                     <AppText

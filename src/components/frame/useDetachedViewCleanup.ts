@@ -1,0 +1,2 @@
+/** A native gesture event holds no view, so there is nothing to release. */
+export function useDetachedViewCleanup(): void {}
