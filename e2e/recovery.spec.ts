@@ -100,7 +100,7 @@ test.describe('on the rack', () => {
         expectedConsoleErrors: /ERR_FAILED|wasm|ArrayBuffer instantiation|Skia component failed/,
     });
 
-    for (const urlPattern of [/canvaskit.*\.wasm/, /XYFieldCanvas/]) {
+    for (const urlPattern of [/canvaskit.*\.wasm/, /skiaCanvases/]) {
         test(`a failed load of ${urlPattern} leaves the pads and the field working`, async ({
             app,
             page,
