@@ -1,5 +1,5 @@
 /** Safari before 26 has no createWritable(), and sync access handles exist only in workers. */
-import { getFileHandle } from './handles';
+import { openSyncAccessHandle } from './syncAccess';
 
 export interface WriteRequest {
     path: string;
@@ -10,20 +10,8 @@ export interface WriteRequest {
 /** Null on success. */
 export type WriteResponse = { name: string; message: string } | null;
 
-// TypeScript declares these only in its WebWorker library, which conflicts with DOM.
-interface WorkerFileHandle extends FileSystemFileHandle {
-    createSyncAccessHandle(): Promise<{
-        getSize(): number;
-        truncate(size: number): void;
-        write(bytes: Uint8Array, options: { at: number }): number;
-        flush(): void;
-        close(): void;
-    }>;
-}
-
 async function writeFile({ path, bytes, mode }: WriteRequest): Promise<void> {
-    const fileHandle = (await getFileHandle(path, { create: true })) as WorkerFileHandle;
-    const accessHandle = await fileHandle.createSyncAccessHandle();
+    const accessHandle = await openSyncAccessHandle(path, 'readwrite');
     try {
         if (mode === 'replace') accessHandle.truncate(0);
         const writtenCount = accessHandle.write(bytes, { at: accessHandle.getSize() });
