@@ -9,7 +9,7 @@ import { pointerStyles } from './pointerStyles';
 function LoadFailure() {
     const { tw } = useTheme();
     return (
-        <View style={[tw`absolute inset-0 justify-end p-3`, pointerStyles.none]}>
+        <View style={[tw`absolute inset-0 justify-center px-10`, pointerStyles.none]}>
             <AppText
                 role="alert"
                 variant="detail"
