@@ -29,6 +29,8 @@ test('an imported loop is sliced, reordered and heard in its new order', async (
     await app.touch.drag(getSlider(app, 'Slice of step 1'), { deltaY: -150 });
     await getSlider(app, 'Slice of step 13').press('ArrowDown');
     await expectSliderValue(app, 'Slice of step 1', 'S4');
+    // Choosing a slice auditions it, which must end before the capture starts.
+    await app.audio.record(0.7);
     const { left, sampleRate } = await app.audio.record(2.2, () => app.tap('Play'));
     expect(listHeardHits(left, sampleRate).slice(0, 4)).toEqual([4, 2, 3, 3]);
 });
