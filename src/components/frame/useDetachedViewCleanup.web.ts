@@ -2,20 +2,15 @@ import { useEffect } from 'react';
 
 const POINTER_EVENTS = ['pointerdown', 'pointerup', 'pointercancel'] as const;
 
-const targetsByPointerId = new Map<number, Element>();
+/** The touched element and its ancestors at touch-down, which may then unmount separately. */
+const pathsByPointerId = new Map<number, EventTarget[]>();
 
-function unlinkFromAncestors(element: Element): void {
-    const parent = element.parentElement;
-    element.replaceChildren();
-    if (parent) unlinkFromAncestors(parent);
-}
-
-function handlePointerEvent({ type, pointerId, target }: PointerEvent): void {
-    const touchedElement = targetsByPointerId.get(pointerId);
-    if (touchedElement && !touchedElement.isConnected) unlinkFromAncestors(touchedElement);
-    if (type === 'pointerdown' && target instanceof Element)
-        targetsByPointerId.set(pointerId, target);
-    else targetsByPointerId.delete(pointerId);
+function handlePointerEvent(event: PointerEvent): void {
+    for (const target of pathsByPointerId.get(event.pointerId) ?? []) {
+        if (target instanceof Element && !target.isConnected) target.replaceChildren();
+    }
+    if (event.type === 'pointerdown') pathsByPointerId.set(event.pointerId, event.composedPath());
+    else pathsByPointerId.delete(event.pointerId);
 }
 
 /**
