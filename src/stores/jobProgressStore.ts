@@ -40,6 +40,8 @@ export async function runWithProgress<Result>(
         );
     updateJobs((jobs) => [...jobs, { title, fraction: 0, isVisible: false, controller }]);
     const timer = setTimeout(() => updateJob({ isVisible: true }), DIALOG_DELAY_MS);
+    // Cancel frees the screen at once, even if the job is slow to stop.
+    controller.signal.addEventListener('abort', () => updateJob({ isVisible: false }));
     try {
         return await runJob({
             signal: controller.signal,
