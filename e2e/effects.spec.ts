@@ -1,4 +1,4 @@
-import { INITIAL_EFFECTS } from '@/music/effects';
+import { INITIAL_EFFECTS } from '@/music/effects/effects';
 import { createSlots } from '../test/effects/effectFixtures';
 import { findOnsetFrames, measureRms } from '../test/support/analysis';
 import type { AppDriver } from './support/AppDriver';

@@ -1,4 +1,4 @@
-import { sliceEqually } from '@/music/slices';
+import { sliceEqually } from '@/music/slicer/slices';
 import { createToneHits, listHeardHits } from '../test/editor/toneHits';
 import { CLICK, createLoopPad, createLoopSample } from '../test/engine/fixtures';
 import { encodeWav } from '../test/support/signals';

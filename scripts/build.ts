@@ -2,8 +2,8 @@
 import { cpSync } from 'node:fs';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
-import { listRoutePaths } from './routes';
 import { exportRelease } from './support/exportRelease';
+import { listRoutePaths } from './support/routes';
 
 const WEB_DIRECTORY = 'dist/web';
 const PHONES_DIRECTORY = 'dist/phones';

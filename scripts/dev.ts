@@ -1,6 +1,6 @@
 /** Runs the dev entry and, on the next port, the catalogue server. Ending either ends both. */
 import { parseArgs } from 'node:util';
-import { spawnExpo, spawnScript } from './processes';
+import { spawnExpo, spawnScript } from './support/processes';
 
 const { values } = parseArgs({ options: { port: { type: 'string', default: '8081' } } });
 const cataloguePort = Number(values.port) + 1;

@@ -1,4 +1,4 @@
-/** Starting positions of the effect slots. `src/music/effectParameters.ts` maps them to units. */
+/** Starting positions of the effect slots. `src/music/effects/effectParameters.ts` maps them to units. */
 import { type Effect, type EffectSlot, NO_EFFECT } from '@/music/scene';
 
 /** A dotted eighth. */

@@ -1,7 +1,7 @@
 import { createEmptyPad, type Pad } from '@/music/pad';
 import { createStep, EMPTY_PATTERN, type Pattern, VARIATION_NAMES } from '@/music/pattern';
 import { createSample } from '@/music/sample';
-import { sliceEqually } from '@/music/slices';
+import { sliceEqually } from '@/music/slicer/slices';
 import { ROOT_NOTE } from '@engine/protocol/limits';
 import { parsePhrase } from '../compose/notation';
 import { type PadSpec, ROLE_COLORS } from '../compose/sceneSpec';

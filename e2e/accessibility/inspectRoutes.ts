@@ -1,5 +1,5 @@
 import { expect } from '@playwright/test';
-import { listRoutePaths } from '../../scripts/routes';
+import { listRoutePaths } from '../../scripts/support/routes';
 import type { AppDriver } from '../support/AppDriver';
 import { getLaunchOptions } from '../support/chromium';
 

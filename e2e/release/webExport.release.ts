@@ -1,7 +1,7 @@
 import { cpSync, mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { listRoutePaths } from '../../scripts/routes';
+import { listRoutePaths } from '../../scripts/support/routes';
 import { measurePeak } from '../../test/support/analysis';
 import { test as appTest, expect } from '../support/fixtures';
 import { serveDirectory } from '../support/staticServer';

@@ -1,5 +1,5 @@
 /** Exports the dev entry as an optimised bundle and serves it on PORT for the browser tests. */
-import { spawnExpo, waitForSuccess } from '../../scripts/processes';
+import { spawnExpo, waitForSuccess } from '../../scripts/support/processes';
 import { serveDirectory } from './staticServer';
 
 async function serveDevExport() {

@@ -2,7 +2,7 @@ import { spawn } from 'node:child_process';
 import { mkdirSync, readdirSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { compileSources, listCppSources } from '../engine/compileCpp';
-import { waitForSuccess } from '../processes';
+import { waitForSuccess } from '../support/processes';
 import { runCommand } from '../support/runCommand';
 import {
     BINDING_SOURCE,

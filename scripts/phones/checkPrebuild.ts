@@ -4,7 +4,7 @@ import assert from 'node:assert/strict';
 import { cpSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { spawnExpo, waitForSuccess } from '../processes';
+import { spawnExpo, waitForSuccess } from '../support/processes';
 
 async function checkAndroidManifest(projectDirectory: string) {
     const { manifest } = await AndroidConfig.Manifest.readAndroidManifestAsync(

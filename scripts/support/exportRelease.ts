@@ -1,6 +1,6 @@
 import { rmSync } from 'node:fs';
-import { spawnExpo, waitForSuccess } from '../processes';
 import { checkBundleSources, listSourceMapPaths } from './bundleSources';
+import { spawnExpo, waitForSuccess } from './processes';
 
 /** Exports the release entry, and fails if a bundle holds anything from dev/ or the tests. */
 export async function exportRelease(platforms: string[], outputDirectory: string): Promise<void> {

@@ -1,4 +1,4 @@
-import { confirmExit, hasUnsavedWork } from '@/stores/unsavedWork';
+import { confirmExit, hasUnsavedWork } from '@/stores/scenes/unsavedWork';
 import { router } from 'expo-router';
 import { useEffect } from 'react';
 import { BackHandler } from 'react-native';

@@ -1,5 +1,5 @@
-import { syncDraft } from '@/stores/sceneDraft';
-import { hasUnsavedWork } from '@/stores/unsavedWork';
+import { syncDraft } from '@/stores/scenes/sceneDraft';
+import { hasUnsavedWork } from '@/stores/scenes/unsavedWork';
 import { useEffect } from 'react';
 
 function handleBeforeUnload(event: BeforeUnloadEvent): void {

@@ -1,6 +1,6 @@
-import type { GestureId } from '@/stores/sceneStore';
+import { beginGesture, endGesture } from '@/stores/editing/gestureIds';
+import type { GestureId } from '@/stores/scenes/sceneStore';
 import { useEffect, useId } from 'react';
-import { beginGesture, endGesture } from '@/stores/gestureIds';
 
 /**
  * Groups a control's edits into one undo entry. On the JS thread, pass `getGestureId()` to each

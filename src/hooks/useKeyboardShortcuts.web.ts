@@ -1,10 +1,10 @@
 import { DEFAULT_VELOCITY } from '@/music/pattern';
 import { sendCommands } from '@/services/audio/engine';
-import { getIsDialogOpen } from '@/stores/dialogStore';
-import { redoEdit, undoEdit } from '@/stores/sceneStore';
-import { selectPad } from '@/stores/selectionStore';
+import { selectPad } from '@/stores/editing/selectionStore';
+import { getIsDialogOpen } from '@/stores/overlays/dialogStore';
+import { togglePlayback } from '@/stores/playback/transportStore';
+import { redoEdit, undoEdit } from '@/stores/scenes/sceneStore';
 import { getSetting } from '@/stores/settingsStore';
-import { togglePlayback } from '@/stores/transportStore';
 import { useEffect } from 'react';
 
 /** Physical keys by pad index, so the block keeps its shape on any keyboard layout. */

@@ -1,5 +1,5 @@
 import { getPadName } from '@/music/pad';
-import { useScene } from '@/stores/sceneStore';
+import { useScene } from '@/stores/scenes/sceneStore';
 import { useTheme } from './useTheme';
 
 /** A pad's name and colours, without a render when its other fields change. */

@@ -1,5 +1,5 @@
 import type { SceneSummary } from '@/services/scenes/sceneSummary';
-import { useSceneLibrary } from '@/stores/sceneLibrary';
+import { useSceneLibrary } from '@/stores/scenes/sceneLibrary';
 
 /** The stored scenes that were opened last, most recent first. */
 export function useRecentScenes(maxCount: number): SceneSummary[] {

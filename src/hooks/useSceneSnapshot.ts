@@ -1,6 +1,6 @@
 import type { Scene } from '@/music/scene';
-import { getSceneSnapshot } from '@/stores/sceneSnapshot';
-import { useScene } from '@/stores/sceneStore';
+import { getSceneSnapshot } from '@/stores/scenes/sceneSnapshot';
+import { useScene } from '@/stores/scenes/sceneStore';
 import { useShallow } from 'zustand/react/shallow';
 import { useStatusState } from './useEngineStatus';
 

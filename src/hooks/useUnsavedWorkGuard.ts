@@ -1,6 +1,6 @@
-import { getIsFullEdition } from '@/stores/editionStore';
-import { showNotice } from '@/stores/noticeStore';
-import { selectHasUnsavedEdits, useSceneStore } from '@/stores/sceneStore';
+import { getIsFullEdition } from '@/stores/editions/editionStore';
+import { showNotice } from '@/stores/overlays/noticeStore';
+import { selectHasUnsavedEdits, useSceneStore } from '@/stores/scenes/sceneStore';
 import { useEffect } from 'react';
 import { useExitPrompt } from './useExitPrompt';
 

@@ -1,11 +1,16 @@
+import {
+    getBarsSeconds,
+    getSelectionSeconds,
+    isAtLeastOneBar,
+    setSampleKind,
+} from '@/music/samples/loops';
+import { removeUnknownSliceIds } from '@/music/sequencer/patternEdits';
+import { hasTrackSteps } from '@/music/sequencer/tracks';
 import type { PlayMode } from '@engine/protocol/enums';
-import { getBarsSeconds, getSelectionSeconds, isAtLeastOneBar, setSampleKind } from './loops';
 import { createEmptyPad, type Pad } from './pad';
-import { removeUnknownSliceIds } from './patternEdits';
 import { createSample, type Sample, type Sound } from './sample';
 import type { Scene } from './scene';
 import { updatePad } from './sceneEdits';
-import { hasTrackSteps } from './tracks';
 
 /** A loop that was trimmed on import ends before its file does. */
 function createPadSample(sound: Sound): Sample {

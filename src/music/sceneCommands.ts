@@ -1,16 +1,16 @@
 /** Translates the scene document into engine commands. */
+import { createEffectCommand } from '@/music/effects/effectParameters';
+import { getEnvelopeValues } from '@/music/samples/envelopeValues';
+import { getSampleGain, getTuneSemitones } from '@/music/samples/sampleEdits';
 import { areDeepEqual } from '@/utils/equality';
 import type { Command } from '@engine/protocol/commands';
 import { ENUMS } from '@engine/protocol/enums';
 import { NONE } from '@engine/protocol/fields';
 import { ROOT_NOTE } from '@engine/protocol/limits';
-import { createEffectCommand } from './effectParameters';
-import { getEnvelopeValues } from './envelopeValues';
 import type { Pad } from './pad';
 import { encodePadMask, PAD_INDEXES } from './padMask';
 import { createStep, getStepsPerBar, type Step } from './pattern';
 import type { Sample } from './sample';
-import { getSampleGain, getTuneSemitones } from './sampleEdits';
 import type { Scene } from './scene';
 
 /** Gives the engine slot of an audio file. It must answer for the hashes of both scenes. */

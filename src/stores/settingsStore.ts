@@ -1,4 +1,4 @@
-import { LOOP_TAKE_BARS } from '@/music/takes';
+import { LOOP_TAKE_BARS } from '@/music/samples/takes';
 import { readPreference, writePreference } from '@/services/preferences';
 import { ENUMS } from '@engine/protocol/enums';
 import { RECORDER_CONSTANTS } from '@engine/protocol/recorder';

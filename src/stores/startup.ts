@@ -1,15 +1,15 @@
 import { listSceneHashes } from '@/music/scene';
 import { resolveAudioUri } from '@/services/audio-files/audioFiles';
 import { collectAudioGarbage } from '@/services/audio-files/garbageCollection';
+import { startStepRecording } from '@/stores/editing/stepRecordingStore';
+import { startLibrary } from '@/stores/library/libraryStore';
+import { startAudioLifecycle } from '@/stores/playback/audioLifecycle';
+import { startEngineSync } from '@/stores/playback/engineSync';
+import { startRecordingList } from '@/stores/recording/recordingListStore';
+import { recoverTakes } from '@/stores/recording/takePlacement';
+import { startScenes } from '@/stores/scenes/sceneStartup';
+import { getScene } from '@/stores/scenes/sceneStore';
 import { create } from 'zustand';
-import { startAudioLifecycle } from './audioLifecycle';
-import { startEngineSync } from './engineSync';
-import { startLibrary } from './libraryStore';
-import { startRecordingList } from './recordingListStore';
-import { startScenes } from './sceneStartup';
-import { getScene } from './sceneStore';
-import { startStepRecording } from './stepRecordingStore';
-import { recoverTakes } from './takePlacement';
 
 type StartupState = 'idle' | 'starting' | 'ready' | 'failed';
 

@@ -8,7 +8,7 @@ import { createServer, type Server, type ServerResponse } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import path from 'node:path';
 import { setImmediate } from 'node:timers/promises';
-import { createNodeFileStore } from '../../scripts/support/nodeFileStore';
+import { createNodeFileStore } from '../support/nodeFileStore';
 import { createTestDirectory, installTestServices, listFilePaths } from '../support/testServices';
 
 const LISTING = { remoteKey: 'house-120', name: 'House Night', bpm: 120, sizeBytes: 8 };

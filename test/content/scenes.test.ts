@@ -1,4 +1,4 @@
-import { isSlotChained } from '@/music/effects';
+import { isSlotChained } from '@/music/effects/effects';
 import { PAD_INDEXES } from '@/music/padMask';
 import { hasSteps } from '@/music/pattern';
 import { listSceneHashes, type Scene, sceneSchema } from '@/music/scene';

@@ -1,4 +1,4 @@
-import { DEFAULT_SENSITIVITY, sliceAtTransients } from '@/music/slices';
+import { DEFAULT_SENSITIVITY, sliceAtTransients } from '@/music/slicer/slices';
 import {
     joinOverviewPages,
     readOverviewPage,

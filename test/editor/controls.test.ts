@@ -1,11 +1,11 @@
-import { drawEnvelopeLine, setEnvelopePoint } from '@/music/envelopeEdits';
 import type { Sample } from '@/music/sample';
+import { drawEnvelopeLine, setEnvelopePoint } from '@/music/samples/envelopeEdits';
 import {
     cutToHandles,
     getPlayedFramesPerSecond,
     moveHandle,
     normalizeSample,
-} from '@/music/sampleEdits';
+} from '@/music/samples/sampleEdits';
 import { readPeak } from '@/services/audio/sampleAnalysis';
 import type { Command } from '@engine/protocol/commands';
 import { NONE } from '@engine/protocol/fields';

@@ -1,5 +1,5 @@
 /** Random two-bar grooves, played on random kits of the factory's drums. */
-import { getSoundSeconds } from '@/music/loops';
+import { getSoundSeconds } from '@/music/samples/loops';
 import { FACTORY_SOUNDS } from '@content/factory';
 import type { SoundCategory } from '@content/factorySound';
 import { createRandom } from '@content/random';

@@ -1,18 +1,27 @@
-import { clearEnvelope, drawEnvelopeLine, removeEnvelopePoint } from '@/music/envelopeEdits';
-import { countBars, getSelectionSeconds, setSampleBars, setSampleKind } from '@/music/loops';
 import type { Pad } from '@/music/pad';
 import type { Sample } from '@/music/sample';
+import {
+    clearEnvelope,
+    drawEnvelopeLine,
+    removeEnvelopePoint,
+} from '@/music/samples/envelopeEdits';
+import {
+    countBars,
+    getSelectionSeconds,
+    setSampleBars,
+    setSampleKind,
+} from '@/music/samples/loops';
 import {
     cutToHandles,
     findBeatFrame,
     moveHandle,
     normalizeSample,
     restoreCutAudio,
-} from '@/music/sampleEdits';
+} from '@/music/samples/sampleEdits';
 import { sceneSchema } from '@/music/scene';
 import type { SceneEdit } from '@/music/sceneEdits';
-import { chooseSlicePads, sendSlicesToPads } from '@/music/slicePads';
-import { sendSlicesToPattern } from '@/music/slicePattern';
+import { chooseSlicePads, sendSlicesToPads } from '@/music/slicer/slicePads';
+import { sendSlicesToPattern } from '@/music/slicer/slicePattern';
 import {
     addMarker,
     listRegions,
@@ -20,7 +29,7 @@ import {
     removeMarker,
     sliceAtTransients,
     sliceEqually,
-} from '@/music/slices';
+} from '@/music/slicer/slices';
 import { describe, expect, test } from '@jest/globals';
 import fc from 'fast-check';
 import { BAR, BEAT, CLICK, CONSTANT } from '../engine/fixtures';

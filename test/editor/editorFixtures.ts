@@ -1,7 +1,7 @@
 import type { Sample } from '@/music/sample';
 import type { Scene } from '@/music/scene';
 import { type SceneEdit, updatePad } from '@/music/sceneEdits';
-import { applySampleEdit } from '@/music/slicePattern';
+import { applySampleEdit } from '@/music/slicer/slicePattern';
 import { createTestHost } from '../support/testHost';
 import { runWithTestAudio } from '../support/testScenes';
 import { installTestServices } from '../support/testServices';

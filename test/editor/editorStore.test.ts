@@ -1,7 +1,7 @@
-import { setSampleBars } from '@/music/loops';
 import type { Sample } from '@/music/sample';
-import { sendSlicesToPattern } from '@/music/slicePattern';
-import { addMarker, sliceEqually } from '@/music/slices';
+import { setSampleBars } from '@/music/samples/loops';
+import { sendSlicesToPattern } from '@/music/slicer/slicePattern';
+import { addMarker, sliceEqually } from '@/music/slicer/slices';
 import {
     type Boundary,
     editSample,
@@ -9,9 +9,9 @@ import {
     moveBoundary,
     normalizePadSample,
     useEditorStore,
-} from '@/stores/editorStore';
-import { createGestureId } from '@/stores/gestureIds';
-import { editScene, getScene, replaceScene, undoEdit } from '@/stores/sceneStore';
+} from '@/stores/editing/editorStore';
+import { createGestureId } from '@/stores/editing/gestureIds';
+import { editScene, getScene, replaceScene, undoEdit } from '@/stores/scenes/sceneStore';
 import { beforeEach, describe, expect, test } from '@jest/globals';
 import { BAR, BEAT, CLICK, createLoopSample } from '../engine/fixtures';
 import { createSine } from '../support/signals';

@@ -1,11 +1,11 @@
-import { getSelectionSeconds } from '@/music/loops';
 import type { Sample } from '@/music/sample';
-import { moveHandle } from '@/music/sampleEdits';
+import { getSelectionSeconds } from '@/music/samples/loops';
+import { moveHandle } from '@/music/samples/sampleEdits';
 import type { Scene } from '@/music/scene';
-import { chooseSlicePads, sendSlicesToPads } from '@/music/slicePads';
-import { sendSlicesToPattern } from '@/music/slicePattern';
-import { addMarker, moveMarker, removeMarker, sliceEqually } from '@/music/slices';
-import { updateTrackStep } from '@/music/tracks';
+import { updateTrackStep } from '@/music/sequencer/tracks';
+import { chooseSlicePads, sendSlicesToPads } from '@/music/slicer/slicePads';
+import { sendSlicesToPattern } from '@/music/slicer/slicePattern';
+import { addMarker, moveMarker, removeMarker, sliceEqually } from '@/music/slicer/slices';
 import { describe, expect, test } from '@jest/globals';
 import {
     BAR,

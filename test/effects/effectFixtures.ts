@@ -1,5 +1,5 @@
 /** Plays a signal from pad 1 through the real engine's mixer. */
-import { SLOT_INDEXES } from '@/music/effects';
+import { SLOT_INDEXES } from '@/music/effects/effects';
 import { type Effect, type EffectSlot, NO_EFFECT, type Scene } from '@/music/scene';
 import { createRandom } from '@content/random';
 import type { Command } from '@engine/protocol/commands';

@@ -1,4 +1,4 @@
-import { INITIAL_EFFECTS, updateEffect } from '@/music/effects';
+import { INITIAL_EFFECTS, updateEffect } from '@/music/effects/effects';
 import type { Scene } from '@/music/scene';
 import { ENUMS } from '@engine/protocol/enums';
 import { describe, expect, test } from '@jest/globals';

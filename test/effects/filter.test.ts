@@ -1,4 +1,4 @@
-import { updateEffect } from '@/music/effects';
+import { updateEffect } from '@/music/effects/effects';
 import { expect, test } from '@jest/globals';
 import { measureLargestDifference, measurePeak } from '../support/analysis';
 import type { TimedActions } from '../support/scenePlayer';

@@ -1,11 +1,11 @@
-import { createEffectCommand } from '@/music/effectParameters';
+import { createEffectCommand } from '@/music/effects/effectParameters';
 import {
     findChainConflicts,
     INITIAL_EFFECTS,
     resolveChainConflicts,
     setEffectType,
-} from '@/music/effects';
-import { describeEffectAxes } from '@/music/effectText';
+} from '@/music/effects/effects';
+import { describeEffectAxes } from '@/music/effects/effectText';
 import { type Effect, NO_EFFECT } from '@/music/scene';
 import { ENUMS } from '@engine/protocol/enums';
 import { describe, expect, test } from '@jest/globals';

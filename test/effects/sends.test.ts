@@ -1,4 +1,4 @@
-import { INITIAL_EFFECTS } from '@/music/effects';
+import { INITIAL_EFFECTS } from '@/music/effects/effects';
 import type { Pad } from '@/music/pad';
 import type { Effect } from '@/music/scene';
 import { expect, test } from '@jest/globals';

@@ -1,5 +1,5 @@
-import { getEnvelopeValues } from '@/music/envelopeValues';
 import { createStep } from '@/music/pattern';
+import { getEnvelopeValues } from '@/music/samples/envelopeValues';
 import type { Scene } from '@/music/scene';
 import { createSceneCommands } from '@/music/sceneCommands';
 import { updatePad, updatePattern, updateSample } from '@/music/sceneEdits';

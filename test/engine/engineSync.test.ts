@@ -2,11 +2,11 @@ import { swapPads } from '@/music/padEdits';
 import { createSample } from '@/music/sample';
 import { listSceneHashes, type Scene } from '@/music/scene';
 import { updatePad, updateSample } from '@/music/sceneEdits';
-import { deleteSection } from '@/music/song';
+import { deleteSection } from '@/music/song/song';
 import { readStatusValue, sendCommands } from '@/services/audio/engine';
 import { acquireSample } from '@/services/audio/sampleSlots';
-import { startEngineSync } from '@/stores/engineSync';
-import { useSampleLoadStore, waitForSceneSamples } from '@/stores/sampleLoadStore';
+import { startEngineSync } from '@/stores/playback/engineSync';
+import { useSampleLoadStore, waitForSceneSamples } from '@/stores/playback/sampleLoadStore';
 import {
     editScene,
     getScene,
@@ -14,7 +14,7 @@ import {
     selectHasUnsavedEdits,
     undoEdit,
     useSceneStore,
-} from '@/stores/sceneStore';
+} from '@/stores/scenes/sceneStore';
 import { BUILT_IN_SCENES, FACTORY_SOUNDS } from '@content/factory';
 import type { ManualHost } from '@engine/node/createNodeHost';
 import { SAMPLE_SLOT_COUNT } from '@engine/protocol/limits';

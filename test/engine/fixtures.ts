@@ -1,7 +1,7 @@
-import { createLoopTiming } from '@/music/loops';
 import type { Pad } from '@/music/pad';
 import { PAD_INDEXES } from '@/music/padMask';
 import type { Sample } from '@/music/sample';
+import { createLoopTiming } from '@/music/samples/loops';
 import type { Section } from '@/music/scene';
 import type { Command } from '@engine/protocol/commands';
 import { MAX_VELOCITY, ROOT_NOTE } from '@engine/protocol/limits';

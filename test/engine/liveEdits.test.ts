@@ -1,6 +1,6 @@
 import { swapPads } from '@/music/padEdits';
 import { createStep } from '@/music/pattern';
-import { moveHandle } from '@/music/sampleEdits';
+import { moveHandle } from '@/music/samples/sampleEdits';
 import { type SceneEdit, updatePad, updatePattern, updateSample } from '@/music/sceneEdits';
 import type { PlayMode } from '@engine/protocol/enums';
 import { describe, expect, test } from '@jest/globals';

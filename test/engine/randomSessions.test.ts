@@ -1,6 +1,6 @@
 import { clearPad, copyPad, swapPads } from '@/music/padEdits';
 import { createStep } from '@/music/pattern';
-import { moveHandle } from '@/music/sampleEdits';
+import { moveHandle } from '@/music/samples/sampleEdits';
 import { type SceneEdit, updatePad, updatePattern, updateSample } from '@/music/sceneEdits';
 import type { Command } from '@engine/protocol/commands';
 import { ENUMS } from '@engine/protocol/enums';

@@ -1,11 +1,11 @@
+import { soundSchema } from '@/music/sample';
 import {
     createImportDraft,
     createImportedSound,
     getDraftTiming,
     needsTrim,
-} from '@/music/importDraft';
-import { getBarsSeconds } from '@/music/loops';
-import { soundSchema } from '@/music/sample';
+} from '@/music/samples/importDraft';
+import { getBarsSeconds } from '@/music/samples/loops';
 import { describe, expect, test } from '@jest/globals';
 import fc from 'fast-check';
 

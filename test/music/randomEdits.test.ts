@@ -1,23 +1,28 @@
 /** Whatever the edits of different features do together, the result must save and play. */
-import { assignResampledLoop } from '@/music/bounce';
-import { createLoopTiming, setSampleBars, setSampleKind } from '@/music/loops';
 import { assignSound, copyPad, setPlayMode, swapPads } from '@/music/padEdits';
+import type { Sample, Sound } from '@/music/sample';
+import { createLoopTiming, setSampleBars, setSampleKind } from '@/music/samples/loops';
+import {
+    cutToHandles,
+    moveHandle,
+    normalizeSample,
+    restoreCutAudio,
+} from '@/music/samples/sampleEdits';
+import { type Scene, sceneSchema } from '@/music/scene';
+import { createSceneCommands } from '@/music/sceneCommands';
+import { removeSound, updatePad } from '@/music/sceneEdits';
 import {
     doublePattern,
     fillPattern,
     type PatternEdit,
     setTripletFeel,
     shiftPattern,
-} from '@/music/patternEdits';
-import type { Sample, Sound } from '@/music/sample';
-import { cutToHandles, moveHandle, normalizeSample, restoreCutAudio } from '@/music/sampleEdits';
-import { type Scene, sceneSchema } from '@/music/scene';
-import { createSceneCommands } from '@/music/sceneCommands';
-import { removeSound, updatePad } from '@/music/sceneEdits';
-import { chooseSlicePads, sendSlicesToPads } from '@/music/slicePads';
-import { applySampleEdit, sendSlicesToPattern } from '@/music/slicePattern';
-import { addMarker, moveMarker, removeMarker, sliceEqually } from '@/music/slices';
-import { copyPattern, pastePattern, updateSelectedPattern } from '@/music/tracks';
+} from '@/music/sequencer/patternEdits';
+import { copyPattern, pastePattern, updateSelectedPattern } from '@/music/sequencer/tracks';
+import { chooseSlicePads, sendSlicesToPads } from '@/music/slicer/slicePads';
+import { applySampleEdit, sendSlicesToPattern } from '@/music/slicer/slicePattern';
+import { addMarker, moveMarker, removeMarker, sliceEqually } from '@/music/slicer/slices';
+import { assignResampledLoop } from '@/music/song/bounce';
 import { encodeCommands } from '@engine/protocol/commands';
 import { expect, test } from '@jest/globals';
 import fc from 'fast-check';

@@ -10,7 +10,7 @@ import {
     selectHasUnsavedEdits,
     undoEdit,
     useSceneStore,
-} from '@/stores/sceneStore';
+} from '@/stores/scenes/sceneStore';
 import { beforeEach, expect, test } from '@jest/globals';
 
 const setBpm = (bpm, gestureId) => editScene((scene) => applyChanges(scene, { bpm }), gestureId);

@@ -1,5 +1,5 @@
-import { appendTap, calculateTappedBpm } from '@/music/tapTempo';
-import { formatBpm, parseBpm } from '@/music/tempo';
+import { appendTap, calculateTappedBpm } from '@/music/tempo/tapTempo';
+import { formatBpm, parseBpm } from '@/music/tempo/tempo';
 import { describe, expect, test } from '@jest/globals';
 import fc from 'fast-check';
 

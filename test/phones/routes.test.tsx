@@ -10,7 +10,7 @@ import { createStoreEntitlements } from '@modules/store-billing/src/createStoreE
 import { act, renderRouter, screen } from 'expo-router/testing-library';
 import { format } from 'node:util';
 import { Dimensions } from 'react-native';
-import { listRoutePaths } from '../../scripts/routes';
+import { listRoutePaths } from '../../scripts/support/routes';
 import { installTestServices } from '../support/testServices';
 import { installNativeModules } from './nativeModules';
 

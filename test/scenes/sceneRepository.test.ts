@@ -11,7 +11,6 @@ import { describe, expect, jest, test } from '@jest/globals';
 import { mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { pathToFileURL } from 'node:url';
-import { createNodeFileStore } from '../../scripts/support/nodeFileStore';
 import {
     type Fault,
     FAULT_CASES,
@@ -19,6 +18,7 @@ import {
     injectFault,
     runWithEachFault,
 } from '../support/faultyFileStore';
+import { createNodeFileStore } from '../support/nodeFileStore';
 import { readVersion1Fixture, VERSION_1_PATH } from '../support/sceneFiles';
 import { createTestDirectory, installTestServices, listFilePaths } from '../support/testServices';
 

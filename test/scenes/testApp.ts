@@ -8,8 +8,8 @@ import path from 'node:path';
 import { pathToFileURL } from 'node:url';
 import * as zod from 'zod';
 import { createMMKV } from '../../__mocks__/react-native-mmkv';
-import { createNodeFileStore } from '../../scripts/support/nodeFileStore';
 import { injectFault } from '../support/faultyFileStore';
+import { createNodeFileStore } from '../support/nodeFileStore';
 import { createTestHost } from '../support/testHost';
 import { createTestDirectory, createTestServices } from '../support/testServices';
 
@@ -56,8 +56,8 @@ export async function launchApp(
     jest.doMock('zod', () => zod);
     jest.doMock('react-native-mmkv', () => ({ createMMKV: () => device.preferences }));
     jest.doMock('expo-router', () => ({ router: user }));
-    jest.doMock('@/stores/dialogStore', () => user);
-    jest.doMock('@/stores/noticeStore', () => user);
+    jest.doMock('@/stores/overlays/dialogStore', () => user);
+    jest.doMock('@/stores/overlays/noticeStore', () => user);
     jest.doMock('@/services/pickers/pickFiles', () => user);
     jest.doMock('@/services/pickers/releasePickedFile', () => user);
     jest.doMock('@/services/sharing/shareFile', () => user);

@@ -1,6 +1,6 @@
-import { capturePhrase } from '@/music/capture';
-import type { PlayedNote } from '@/music/stepRecording';
-import { updateSelectedPattern } from '@/music/tracks';
+import { capturePhrase } from '@/music/sequencer/capture';
+import type { PlayedNote } from '@/music/sequencer/stepRecording';
+import { updateSelectedPattern } from '@/music/sequencer/tracks';
 import { createRandom } from '@content/random';
 import { describe, expect, it } from '@jest/globals';
 import fc from 'fast-check';

@@ -1,5 +1,5 @@
 import { findKeyAt, layOutKeys } from '@/components/keyboard/pianoLayout';
-import { formatNote, snapToScale, transposeInScale } from '@/music/notes';
+import { formatNote, snapToScale, transposeInScale } from '@/music/sequencer/notes';
 import { describe, expect, it } from '@jest/globals';
 
 const A_MINOR_PENTATONIC = { root: 9, mode: 'minorPentatonic' } as const;

@@ -1,8 +1,8 @@
 import type { Pad } from '@/music/pad';
 import { createStep, type Step } from '@/music/pattern';
-import { applySampleEdit } from '@/music/slicePattern';
-import { sliceEqually } from '@/music/slices';
-import { copyPattern, pastePattern } from '@/music/tracks';
+import { copyPattern, pastePattern } from '@/music/sequencer/tracks';
+import { applySampleEdit } from '@/music/slicer/slicePattern';
+import { sliceEqually } from '@/music/slicer/slices';
 import { expect, test } from '@jest/globals';
 import { CONSTANT } from '../engine/fixtures';
 import { createTestPatterns, createTestScene } from '../support/testScenes';

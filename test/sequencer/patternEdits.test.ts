@@ -9,7 +9,7 @@ import {
     setTripletFeel,
     shiftPattern,
     updateStep,
-} from '@/music/patternEdits';
+} from '@/music/sequencer/patternEdits';
 import { describe, expect, it } from '@jest/globals';
 import fc from 'fast-check';
 import { formatPattern, parsePattern } from './patternFixtures';

@@ -1,8 +1,8 @@
 import { createStep, EMPTY_PATTERN, type Pattern } from '@/music/pattern';
-import { getStep } from '@/music/patternEdits';
 import type { Scene } from '@/music/scene';
-import type { PlayedNote } from '@/music/stepRecording';
-import { getSelectedPattern } from '@/music/tracks';
+import { getStep } from '@/music/sequencer/patternEdits';
+import type { PlayedNote } from '@/music/sequencer/stepRecording';
+import { getSelectedPattern } from '@/music/sequencer/tracks';
 import { createTestScene } from '../support/testScenes';
 
 export const EMPTY_SCENE = createTestScene([]);

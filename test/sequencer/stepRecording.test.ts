@@ -1,5 +1,5 @@
 import type { StepGrid } from '@/music/pattern';
-import { getPassEndBeats, type PlayedNote, recordNote } from '@/music/stepRecording';
+import { getPassEndBeats, type PlayedNote, recordNote } from '@/music/sequencer/stepRecording';
 import { describe, expect, it } from '@jest/globals';
 import { createPlayedNote, EMPTY_SCENE } from './patternFixtures';
 

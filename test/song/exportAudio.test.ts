@@ -1,8 +1,8 @@
-import { assignResampledLoop, isolatePads } from '@/music/bounce';
-import { INITIAL_EFFECTS } from '@/music/effects';
+import { INITIAL_EFFECTS } from '@/music/effects/effects';
 import { type Scene, sceneSchema } from '@/music/scene';
 import { updatePad } from '@/music/sceneEdits';
-import { addSection, capturePadStates } from '@/music/song';
+import { assignResampledLoop, isolatePads } from '@/music/song/bounce';
+import { addSection, capturePadStates } from '@/music/song/song';
 import { resolveAudioUri } from '@/services/audio-files/audioFiles';
 import { exportMix, exportStems, renderLoopSound } from '@/services/audio/exportAudio';
 import { getServices } from '@/services/services';

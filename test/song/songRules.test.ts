@@ -1,6 +1,6 @@
-import { listPlayingPads, listSectionPads, listSongPads } from '@/music/bounce';
 import { type Scene, sceneSchema } from '@/music/scene';
 import { updatePad } from '@/music/sceneEdits';
+import { listPlayingPads, listSectionPads, listSongPads } from '@/music/song/bounce';
 import {
     addSection,
     appendSongEntry,
@@ -8,7 +8,7 @@ import {
     deleteSection,
     moveSongEntry,
     switchPadInSection,
-} from '@/music/song';
+} from '@/music/song/song';
 import { expect, test } from '@jest/globals';
 import { createSine } from '../support/signals';
 import { createTestPatterns, createTestSample, createTestScene } from '../support/testScenes';

@@ -3,7 +3,7 @@ import { createSafeFileName, findUnusedFileName } from '@/services/sharing/fileN
 import { expect, test } from '@jest/globals';
 import fc from 'fast-check';
 import { writeFile } from 'node:fs/promises';
-import { createNodeFileStore } from '../../scripts/support/nodeFileStore';
+import { createNodeFileStore } from '../support/nodeFileStore';
 import { createTestDirectory, installTestServices, listFilePaths } from '../support/testServices';
 
 test.each([

@@ -5,7 +5,7 @@ import { existsSync, mkdtempSync, readdirSync, rmSync, statSync } from 'node:fs'
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { pathToFileURL } from 'node:url';
-import { createNodeFileStore } from '../../scripts/support/nodeFileStore';
+import { createNodeFileStore } from './nodeFileStore';
 
 const testDirectories: string[] = [];
 

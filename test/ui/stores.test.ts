@@ -1,5 +1,5 @@
-import { beginGesture, endGesture } from '@/stores/gestureIds';
-import { runWithProgress } from '@/stores/jobProgressStore';
+import { beginGesture, endGesture } from '@/stores/editing/gestureIds';
+import { runWithProgress } from '@/stores/overlays/jobProgressStore';
 import { afterEach, describe, expect, it } from '@jest/globals';
 
 describe('gesture ids', () => {

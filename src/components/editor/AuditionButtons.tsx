@@ -1,8 +1,8 @@
 import { IconButton } from '@/components/ui/IconButton';
 import { usePadIdentity } from '@/hooks/usePadIdentity';
 import { useTheme } from '@/hooks/useTheme';
-import { auditionPad, stopAudition } from '@/stores/audition';
-import { useSampleLoadStore } from '@/stores/sampleLoadStore';
+import { auditionPad, stopAudition } from '@/stores/playback/audition';
+import { useSampleLoadStore } from '@/stores/playback/sampleLoadStore';
 import { View } from 'react-native';
 import type { EditedPadProps } from './editedPad';
 

@@ -1,16 +1,16 @@
 import { createAdjustableProps } from '@/components/ui/adjustableProps';
 import { AppText } from '@/components/ui/AppText';
 import { useTheme } from '@/hooks/useTheme';
-import { getFramesPerBeat, type Handle, moveHandle } from '@/music/sampleEdits';
-import { removeMarker } from '@/music/slices';
+import { getFramesPerBeat, type Handle, moveHandle } from '@/music/samples/sampleEdits';
+import { removeMarker } from '@/music/slicer/slices';
 import {
     type Boundary,
     editSample,
     finishBoundaryMove,
     moveBoundary,
     useEditorStore,
-} from '@/stores/editorStore';
-import { createGestureId } from '@/stores/gestureIds';
+} from '@/stores/editing/editorStore';
+import { createGestureId } from '@/stores/editing/gestureIds';
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import type { EditedPadProps } from './editedPad';

@@ -12,9 +12,9 @@ import {
     ENVELOPE_RANGES,
     removeEnvelopePoint,
     setEnvelopePoint,
-} from '@/music/envelopeEdits';
-import { getEnvelopeValues } from '@/music/envelopeValues';
-import { editSample } from '@/stores/editorStore';
+} from '@/music/samples/envelopeEdits';
+import { getEnvelopeValues } from '@/music/samples/envelopeValues';
+import { editSample } from '@/stores/editing/editorStore';
 import { formatPercent, formatSpokenPan } from '@/utils/formatLevels';
 import { convertValueToFraction } from '@/utils/valueRange';
 import type { EnvelopeKind } from '@engine/protocol/enums';

@@ -1,7 +1,7 @@
 /** Views that follow the viewport on the UI thread. */
 import { pointerStyles } from '@/components/ui/pointerStyles';
 import { useTheme } from '@/hooks/useTheme';
-import type { FrameRange } from '@/music/sampleEdits';
+import type { FrameRange } from '@/music/samples/sampleEdits';
 import { clampValue } from '@/utils/valueRange';
 import type { ViewProps } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';

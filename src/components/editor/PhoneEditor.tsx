@@ -1,7 +1,7 @@
 import { SegmentedControl, type SelectOption } from '@/components/ui/SegmentedControl';
 import { useLayout } from '@/hooks/useLayout';
 import { useTheme } from '@/hooks/useTheme';
-import { type EditorTool, useEditorStore } from '@/stores/editorStore';
+import { type EditorTool, useEditorStore } from '@/stores/editing/editorStore';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { AuditionButtons } from './AuditionButtons';

@@ -6,17 +6,26 @@ import { usePadIdentity } from '@/hooks/usePadIdentity';
 import { useTransients } from '@/hooks/useSampleAnalysis';
 import { useTheme } from '@/hooks/useTheme';
 import { MAX_SLICE_COUNT } from '@/music/sample';
-import { DEFAULT_SENSITIVITY, listRegions, sliceAtTransients, sliceEqually } from '@/music/slices';
-import { editSampleFromDragStart, getPadSample, useEditorStore } from '@/stores/editorStore';
-import { showErrorNotice, showNotice } from '@/stores/noticeStore';
-import type { GestureId } from '@/stores/sceneStore';
-import { useSequencerStore } from '@/stores/sequencerStore';
+import {
+    DEFAULT_SENSITIVITY,
+    listRegions,
+    sliceAtTransients,
+    sliceEqually,
+} from '@/music/slicer/slices';
+import {
+    editSampleFromDragStart,
+    getPadSample,
+    useEditorStore,
+} from '@/stores/editing/editorStore';
+import { useSequencerStore } from '@/stores/editing/sequencerStore';
 import {
     addMarkerAtPlayhead,
     removeSelectedMarker,
     requestSlicesToPads,
     requestSlicesToPattern,
-} from '@/stores/slicerActions';
+} from '@/stores/editing/slicerActions';
+import { showErrorNotice, showNotice } from '@/stores/overlays/noticeStore';
+import type { GestureId } from '@/stores/scenes/sceneStore';
 import { formatPercent } from '@/utils/formatLevels';
 import { router } from 'expo-router';
 import { View } from 'react-native';

@@ -5,10 +5,14 @@ import type { PadPalette } from '@/constants/theme';
 import { useDetailPeaks } from '@/hooks/useSampleAnalysis';
 import { useTheme } from '@/hooks/useTheme';
 import type { Sample } from '@/music/sample';
-import { getFirstPlayedFrame, getPlayedFramesPerSecond, getSampleGain } from '@/music/sampleEdits';
-import { findSliceIndex } from '@/music/slices';
-import { useEditorStore } from '@/stores/editorStore';
-import { useScene } from '@/stores/sceneStore';
+import {
+    getFirstPlayedFrame,
+    getPlayedFramesPerSecond,
+    getSampleGain,
+} from '@/music/samples/sampleEdits';
+import { findSliceIndex } from '@/music/slicer/slices';
+import { useEditorStore } from '@/stores/editing/editorStore';
+import { useScene } from '@/stores/scenes/sceneStore';
 import type { Peaks } from '@engine/jobs/analysisJobs';
 import { NONE } from '@engine/protocol/fields';
 import { View } from 'react-native';

@@ -1,8 +1,12 @@
 import type { Stroke } from '@/components/sequencer/useStrokeGesture';
-import { drawEnvelopeLine, ENVELOPE_RANGES, removeEnvelopePoint } from '@/music/envelopeEdits';
 import type { EnvelopePoint } from '@/music/sample';
-import { editSample, getPadSample } from '@/stores/editorStore';
-import type { GestureId } from '@/stores/sceneStore';
+import {
+    drawEnvelopeLine,
+    ENVELOPE_RANGES,
+    removeEnvelopePoint,
+} from '@/music/samples/envelopeEdits';
+import { editSample, getPadSample } from '@/stores/editing/editorStore';
+import type { GestureId } from '@/stores/scenes/sceneStore';
 import { clampValue, convertFractionToValue, convertValueToFraction } from '@/utils/valueRange';
 import type { EnvelopeKind } from '@engine/protocol/enums';
 import { ENVELOPE_STEP_COUNT } from '@engine/protocol/limits';

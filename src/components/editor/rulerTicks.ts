@@ -1,5 +1,5 @@
 import type { Sample } from '@/music/sample';
-import { getFirstPlayedFrame, getFramesPerBeat } from '@/music/sampleEdits';
+import { getFirstPlayedFrame, getFramesPerBeat } from '@/music/samples/sampleEdits';
 import { formatClockTime } from '@/utils/format';
 import type { PeakRange } from '@engine/jobs/analysisJobs';
 import { BEATS_PER_BAR } from '@engine/protocol/limits';

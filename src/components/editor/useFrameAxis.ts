@@ -1,4 +1,4 @@
-import type { FrameRange } from '@/music/sampleEdits';
+import type { FrameRange } from '@/music/samples/sampleEdits';
 import { useEffect } from 'react';
 import { useSharedValue } from 'react-native-reanimated';
 import type { FrameAxis } from './viewport';

@@ -3,9 +3,14 @@ import { TOUCH_TARGET_SIZE } from '@/constants/theme';
 import { useSwipeGestures } from '@/contexts/SwipeContext';
 import { useGestureId } from '@/hooks/useGestureId';
 import type { Sample } from '@/music/sample';
-import { removeMarker } from '@/music/slices';
-import { type Boundary, editSample, finishBoundaryMove, moveBoundary } from '@/stores/editorStore';
-import { addMarkerAtFrame, auditionFromFrame } from '@/stores/slicerActions';
+import { removeMarker } from '@/music/slicer/slices';
+import {
+    type Boundary,
+    editSample,
+    finishBoundaryMove,
+    moveBoundary,
+} from '@/stores/editing/editorStore';
+import { addMarkerAtFrame, auditionFromFrame } from '@/stores/editing/slicerActions';
 import { Gesture, PointerType, type TouchData } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';

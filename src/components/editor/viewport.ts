@@ -1,5 +1,5 @@
 /** The mapping between source frames and the waveform's width. All functions are worklets. */
-import type { FrameRange } from '@/music/sampleEdits';
+import type { FrameRange } from '@/music/samples/sampleEdits';
 import { clampValue } from '@/utils/valueRange';
 import type { SharedValue } from 'react-native-reanimated';
 

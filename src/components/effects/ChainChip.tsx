@@ -1,6 +1,6 @@
 import { Chip } from '@/components/ui/Chip';
 import { useTheme } from '@/hooks/useTheme';
-import { EFFECT_NAMES } from '@/music/effectText';
+import { EFFECT_NAMES } from '@/music/effects/effectText';
 import type { EffectType } from '@engine/protocol/enums';
 
 interface ChainChipProps {

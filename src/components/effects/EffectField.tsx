@@ -1,8 +1,8 @@
 import { XYField } from '@/components/ui/XYField';
-import { DELAY_TIMES } from '@/music/effectParameters';
-import { type EffectPosition, INITIAL_EFFECTS, updateEffect } from '@/music/effects';
-import { describeEffectAxes, EFFECT_NAMES } from '@/music/effectText';
-import { editScene, useScene } from '@/stores/sceneStore';
+import { DELAY_TIMES } from '@/music/effects/effectParameters';
+import { type EffectPosition, INITIAL_EFFECTS, updateEffect } from '@/music/effects/effects';
+import { describeEffectAxes, EFFECT_NAMES } from '@/music/effects/effectText';
+import { editScene, useScene } from '@/stores/scenes/sceneStore';
 import { EFFECT_CURVES } from './effectCurves';
 
 const OPEN_FILTER_X = 0.5;

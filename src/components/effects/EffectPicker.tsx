@@ -2,9 +2,9 @@ import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { Chip } from '@/components/ui/Chip';
 import { useTheme } from '@/hooks/useTheme';
-import type { EffectPosition } from '@/music/effects';
-import { EFFECT_NAMES, formatSlotName } from '@/music/effectText';
-import { useScene } from '@/stores/sceneStore';
+import type { EffectPosition } from '@/music/effects/effects';
+import { EFFECT_NAMES, formatSlotName } from '@/music/effects/effectText';
+import { useScene } from '@/stores/scenes/sceneStore';
 import { type EffectType, ENUMS } from '@engine/protocol/enums';
 import { View } from 'react-native';
 

@@ -1,8 +1,8 @@
 import { Knob } from '@/components/ui/Knob';
 import { useTheme } from '@/hooks/useTheme';
-import { isSlotChained, SLOT_INDEXES } from '@/music/effects';
-import { EFFECT_NAMES } from '@/music/effectText';
-import { useScene } from '@/stores/sceneStore';
+import { isSlotChained, SLOT_INDEXES } from '@/music/effects/effects';
+import { EFFECT_NAMES } from '@/music/effects/effectText';
+import { useScene } from '@/stores/scenes/sceneStore';
 import { View } from 'react-native';
 import { type SendProps, useSendControl } from './useSendControl';
 

@@ -3,7 +3,7 @@ import { TileGrid } from '@/components/ui/TileGrid';
 import { useValueControl } from '@/components/ui/useValueControl';
 import { usePadIdentity } from '@/hooks/usePadIdentity';
 import { useTheme } from '@/hooks/useTheme';
-import { formatSlotName } from '@/music/effectText';
+import { formatSlotName } from '@/music/effects/effectText';
 import { PAD_INDEXES } from '@/music/padMask';
 import { type StyleProp, View, type ViewStyle } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';

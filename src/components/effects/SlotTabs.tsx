@@ -2,10 +2,10 @@ import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { TileTab } from '@/components/ui/TileTab';
 import { useTheme } from '@/hooks/useTheme';
-import { isSlotChained, SLOT_INDEXES } from '@/music/effects';
-import { describeSlotEffects, EFFECT_NAMES, formatSlotName } from '@/music/effectText';
+import { isSlotChained, SLOT_INDEXES } from '@/music/effects/effects';
+import { describeSlotEffects, EFFECT_NAMES, formatSlotName } from '@/music/effects/effectText';
 import { PAD_INDEXES } from '@/music/padMask';
-import { useScene } from '@/stores/sceneStore';
+import { useScene } from '@/stores/scenes/sceneStore';
 import { View } from 'react-native';
 
 function SendBar({ padIndex, slotIndex }: { padIndex: number; slotIndex: number }) {

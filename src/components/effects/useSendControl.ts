@@ -1,8 +1,8 @@
 import type { ValueControlProps } from '@/components/ui/useValueControl';
 import { usePadIdentity } from '@/hooks/usePadIdentity';
-import { formatSlotName } from '@/music/effectText';
-import { changePadSend } from '@/stores/effectStore';
-import { useScene } from '@/stores/sceneStore';
+import { formatSlotName } from '@/music/effects/effectText';
+import { changePadSend } from '@/stores/editing/effectStore';
+import { useScene } from '@/stores/scenes/sceneStore';
 import { formatPercent } from '@/utils/formatLevels';
 
 export interface SendProps {

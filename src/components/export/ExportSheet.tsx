@@ -8,7 +8,7 @@ import { useSceneSnapshot } from '@/hooks/useSceneSnapshot';
 import { useTheme } from '@/hooks/useTheme';
 import { getRangeSeconds, listRangePads } from '@/services/audio/exportAudio';
 import type { RenderRange } from '@/services/audio/renderScene';
-import { exportAudio, type ExportContent } from '@/stores/audioExport';
+import { exportAudio, type ExportContent } from '@/stores/recording/audioExport';
 import { formatClockTime } from '@/utils/format';
 import { navigateBack } from '@/utils/navigation';
 import { useState } from 'react';

@@ -1,7 +1,7 @@
 import { SingleInstanceGuard } from '@/components/scenes/SingleInstanceGuard';
 import { FONT_ASSETS } from '@/constants/fonts';
 import { useTheme } from '@/hooks/useTheme';
-import { resumeInterruptedAudio } from '@/stores/audioLifecycle';
+import { resumeInterruptedAudio } from '@/stores/playback/audioLifecycle';
 import { useFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';

@@ -1,5 +1,5 @@
-import { useCurrentDialog } from '@/stores/dialogStore';
-import { useIsJobVisible } from '@/stores/jobProgressStore';
+import { useCurrentDialog } from '@/stores/overlays/dialogStore';
+import { useIsJobVisible } from '@/stores/overlays/jobProgressStore';
 import { useIsFocused } from 'expo-router';
 
 export function useIsRouteCovered(): boolean {

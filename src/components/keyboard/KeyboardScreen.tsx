@@ -9,10 +9,15 @@ import { Screen } from '@/components/ui/Screen';
 import { Stepper } from '@/components/ui/Stepper';
 import { useLayout } from '@/hooks/useLayout';
 import { useTheme } from '@/hooks/useTheme';
-import { formatNote, formatScale, PITCH_CLASS_NAMES, SEMITONES_PER_OCTAVE } from '@/music/notes';
-import { useScene } from '@/stores/sceneStore';
-import { useSelectedPadIndex } from '@/stores/selectionStore';
-import { useSequencerStore } from '@/stores/sequencerStore';
+import {
+    formatNote,
+    formatScale,
+    PITCH_CLASS_NAMES,
+    SEMITONES_PER_OCTAVE,
+} from '@/music/sequencer/notes';
+import { useSelectedPadIndex } from '@/stores/editing/selectionStore';
+import { useSequencerStore } from '@/stores/editing/sequencerStore';
+import { useScene } from '@/stores/scenes/sceneStore';
 import { ROOT_NOTE } from '@engine/protocol/limits';
 import { router } from 'expo-router';
 import { View } from 'react-native';

@@ -1,8 +1,8 @@
 import { ACTIVATION_HOLD_MS } from '@/constants/input';
 import { useMeasuredSize } from '@/hooks/useMeasuredSize';
 import { usePadIdentity } from '@/hooks/usePadIdentity';
-import { SEMITONES_PER_OCTAVE } from '@/music/notes';
-import { useScene } from '@/stores/sceneStore';
+import { SEMITONES_PER_OCTAVE } from '@/music/sequencer/notes';
+import { useScene } from '@/stores/scenes/sceneStore';
 import { type StyleProp, View, type ViewStyle } from 'react-native';
 import {
     Gesture,

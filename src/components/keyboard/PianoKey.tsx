@@ -1,7 +1,7 @@
 import { AppText } from '@/components/ui/AppText';
 import { PIANO_COLORS, type PadPalette } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
-import { formatNote } from '@/music/notes';
+import { formatNote } from '@/music/sequencer/notes';
 import { createActivationProps } from '@/utils/inputProps';
 import { View } from 'react-native';
 import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated';

@@ -3,10 +3,10 @@ import { SectionHeader } from '@/components/ui/SectionHeader';
 import { Sheet } from '@/components/ui/Sheet';
 import { ToggleRow } from '@/components/ui/ToggleRow';
 import { useTheme } from '@/hooks/useTheme';
-import { PITCH_CLASS_NAMES, SCALE_DEFINITIONS } from '@/music/notes';
 import { type Scale, SCALE_MODES } from '@/music/scene';
 import { applyChanges } from '@/music/sceneEdits';
-import { editScene, useScene } from '@/stores/sceneStore';
+import { PITCH_CLASS_NAMES, SCALE_DEFINITIONS } from '@/music/sequencer/notes';
+import { editScene, useScene } from '@/stores/scenes/sceneStore';
 import { View } from 'react-native';
 
 const DEFAULT_SCALE: Scale = { root: 0, mode: 'minor' };

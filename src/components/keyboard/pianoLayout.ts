@@ -1,5 +1,5 @@
-import { SEMITONES_PER_OCTAVE, snapToScale } from '@/music/notes';
 import type { Scale } from '@/music/scene';
+import { SEMITONES_PER_OCTAVE, snapToScale } from '@/music/sequencer/notes';
 
 export const OCTAVE_COUNT = 2;
 

@@ -1,7 +1,7 @@
 import { Chip } from '@/components/ui/Chip';
 import { useLayout } from '@/hooks/useLayout';
 import { useTheme } from '@/hooks/useTheme';
-import { selectLibraryCategory, useLibraryTabStore } from '@/stores/libraryTabStore';
+import { selectLibraryCategory, useLibraryTabStore } from '@/stores/library/libraryTabStore';
 import { FACTORY_SOUNDS, SOUND_CATEGORIES } from '@content/factory';
 import { ScrollView } from 'react-native';
 import { SoundList } from './SoundList';

@@ -6,15 +6,15 @@ import { IconButton } from '@/components/ui/IconButton';
 import { LoadingState } from '@/components/ui/LoadingState';
 import { Row } from '@/components/ui/Row';
 import { useTheme } from '@/hooks/useTheme';
-import { getSoundName } from '@/music/importDraft';
+import { getSoundName } from '@/music/samples/importDraft';
 import type {
     DirectoryPurpose,
     ExternalDirectory,
     ExternalFile,
 } from '@/services/directories/ExternalDirectory';
 import { listWavEntries } from '@/services/directories/listWavEntries';
-import { chooseDirectory, type DirectoryGrant } from '@/stores/directoryStore';
-import { toggleFilePreview } from '@/stores/previewStore';
+import { chooseDirectory, type DirectoryGrant } from '@/stores/library/directoryStore';
+import { toggleFilePreview } from '@/stores/library/previewStore';
 import { filterByQuery } from '@/utils/search';
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';

@@ -6,8 +6,12 @@ import { LoadingState } from '@/components/ui/LoadingState';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { useTheme } from '@/hooks/useTheme';
 import type { DirectoryPurpose } from '@/services/directories/ExternalDirectory';
-import { chooseDirectory, loadDirectoryGrant, useDirectoryGrant } from '@/stores/directoryStore';
-import { useLibraryStore } from '@/stores/libraryStore';
+import {
+    chooseDirectory,
+    loadDirectoryGrant,
+    useDirectoryGrant,
+} from '@/stores/library/directoryStore';
+import { useLibraryStore } from '@/stores/library/libraryStore';
 import { useEffect } from 'react';
 import { DirectoryBrowser } from './DirectoryBrowser';
 import { SoundList } from './SoundList';

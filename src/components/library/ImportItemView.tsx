@@ -10,11 +10,16 @@ import { Row } from '@/components/ui/Row';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useTheme } from '@/hooks/useTheme';
-import { createImportedSound, type ImportDraft, needsTrim, setDraftBpm } from '@/music/importDraft';
-import { countBars, MIN_LOOP_SECONDS } from '@/music/loops';
-import { formatTempo } from '@/music/tempo';
-import { type ImportItem, setImportDraft } from '@/stores/importStore';
-import { stopPreview, toggleSoundPreview, usePreviewStore } from '@/stores/previewStore';
+import {
+    createImportedSound,
+    type ImportDraft,
+    needsTrim,
+    setDraftBpm,
+} from '@/music/samples/importDraft';
+import { countBars, MIN_LOOP_SECONDS } from '@/music/samples/loops';
+import { formatTempo } from '@/music/tempo/tempo';
+import { type ImportItem, setImportDraft } from '@/stores/library/importStore';
+import { stopPreview, toggleSoundPreview, usePreviewStore } from '@/stores/library/previewStore';
 import { formatCount, formatDuration } from '@/utils/format';
 import type { HashedWavInfo } from '@engine/jobs/wavJobs';
 import { MAX_LOOP_BARS } from '@engine/protocol/limits';

@@ -3,15 +3,20 @@ import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Sheet } from '@/components/ui/Sheet';
 import { useTheme } from '@/hooks/useTheme';
-import { needsTrim } from '@/music/importDraft';
 import type { Sound } from '@/music/sample';
-import { confirmImport, endImport, listReadyItems, useImportStore } from '@/stores/importStore';
-import { selectLibraryTab } from '@/stores/libraryTabStore';
-import { showErrorNotice } from '@/stores/noticeStore';
-import { fillEmptyPads } from '@/stores/padAssignment';
-import { stopPreview } from '@/stores/previewStore';
-import { useScene } from '@/stores/sceneStore';
-import { useSelectedPadIndex } from '@/stores/selectionStore';
+import { needsTrim } from '@/music/samples/importDraft';
+import { fillEmptyPads } from '@/stores/editing/padAssignment';
+import { useSelectedPadIndex } from '@/stores/editing/selectionStore';
+import {
+    confirmImport,
+    endImport,
+    listReadyItems,
+    useImportStore,
+} from '@/stores/library/importStore';
+import { selectLibraryTab } from '@/stores/library/libraryTabStore';
+import { stopPreview } from '@/stores/library/previewStore';
+import { showErrorNotice } from '@/stores/overlays/noticeStore';
+import { useScene } from '@/stores/scenes/sceneStore';
 import { navigateBack, returnToTabs } from '@/utils/navigation';
 import { useEffect } from 'react';
 import { FlatList, View } from 'react-native';

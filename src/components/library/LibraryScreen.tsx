@@ -9,10 +9,14 @@ import { TextField } from '@/components/ui/TextField';
 import { TextTabs } from '@/components/ui/TextTabs';
 import { useLayout } from '@/hooks/useLayout';
 import { useTheme } from '@/hooks/useTheme';
-import { type LibraryTab, selectLibraryTab, useLibraryTabStore } from '@/stores/libraryTabStore';
-import { setEditingPads } from '@/stores/padEditModeStore';
-import { stopPreview } from '@/stores/previewStore';
-import { useSelectedPadIndex } from '@/stores/selectionStore';
+import { setEditingPads } from '@/stores/editing/padEditModeStore';
+import { useSelectedPadIndex } from '@/stores/editing/selectionStore';
+import {
+    type LibraryTab,
+    selectLibraryTab,
+    useLibraryTabStore,
+} from '@/stores/library/libraryTabStore';
+import { stopPreview } from '@/stores/library/previewStore';
 import { useDeferredValue, useEffect, useState } from 'react';
 import { View } from 'react-native';
 import { BuiltInSounds } from './BuiltInSounds';

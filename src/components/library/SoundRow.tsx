@@ -7,7 +7,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Touchable } from '@/components/ui/Touchable';
 import { getStatusSharedValue } from '@/hooks/useEngineStatus';
 import { useTheme } from '@/hooks/useTheme';
-import { usePreviewStore } from '@/stores/previewStore';
+import { usePreviewStore } from '@/stores/library/previewStore';
 import { View } from 'react-native';
 import { useDerivedValue } from 'react-native-reanimated';
 

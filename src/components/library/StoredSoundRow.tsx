@@ -1,7 +1,7 @@
-import { getSoundSeconds } from '@/music/loops';
 import type { Sound } from '@/music/sample';
-import { formatTempo } from '@/music/tempo';
-import { toggleSoundPreview } from '@/stores/previewStore';
+import { getSoundSeconds } from '@/music/samples/loops';
+import { formatTempo } from '@/music/tempo/tempo';
+import { toggleSoundPreview } from '@/stores/library/previewStore';
 import { formatCount, formatDuration } from '@/utils/format';
 import { returnToTabs } from '@/utils/navigation';
 import { assignToSelectedPad } from './libraryActions';

@@ -1,7 +1,7 @@
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ErrorState } from '@/components/ui/ErrorState';
 import { LoadingState } from '@/components/ui/LoadingState';
-import { loadLibrary, useLibraryStore } from '@/stores/libraryStore';
+import { loadLibrary, useLibraryStore } from '@/stores/library/libraryStore';
 import { openRecorder, pickAndImportWavs } from './libraryActions';
 import { SoundList } from './SoundList';
 

@@ -2,11 +2,11 @@ import type { Sound } from '@/music/sample';
 import type { ExternalFile } from '@/services/directories/ExternalDirectory';
 import { pickWavFiles } from '@/services/pickers/pickFiles';
 import { releasePickedFile } from '@/services/pickers/releasePickedFile';
-import { type ImportSourceType, startImport } from '@/stores/importStore';
-import { showErrorNotice } from '@/stores/noticeStore';
-import { assignSoundToPad } from '@/stores/padAssignment';
-import { stopPreview } from '@/stores/previewStore';
-import { getSelectedPadIndex } from '@/stores/selectionStore';
+import { assignSoundToPad } from '@/stores/editing/padAssignment';
+import { getSelectedPadIndex } from '@/stores/editing/selectionStore';
+import { type ImportSourceType, startImport } from '@/stores/library/importStore';
+import { stopPreview } from '@/stores/library/previewStore';
+import { showErrorNotice } from '@/stores/overlays/noticeStore';
 import { router } from 'expo-router';
 
 /** Resolves once the files have been read, or the import has been cancelled. */

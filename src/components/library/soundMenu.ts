@@ -1,13 +1,13 @@
 import { PAD_INDEXES } from '@/music/padMask';
 import type { Sound } from '@/music/sample';
-import { requestChoice, requestConfirmation } from '@/stores/dialogStore';
-import { renameLibrarySound } from '@/stores/libraryStore';
-import { requestName } from '@/stores/namePrompt';
-import { showErrorNotice } from '@/stores/noticeStore';
-import { stopPreview } from '@/stores/previewStore';
-import { listSoundUses } from '@/stores/sceneLibrary';
-import { getScene } from '@/stores/sceneStore';
-import { deleteLibrarySound } from '@/stores/soundDeletion';
+import { renameLibrarySound } from '@/stores/library/libraryStore';
+import { stopPreview } from '@/stores/library/previewStore';
+import { deleteLibrarySound } from '@/stores/library/soundDeletion';
+import { requestChoice, requestConfirmation } from '@/stores/overlays/dialogStore';
+import { requestName } from '@/stores/overlays/namePrompt';
+import { showErrorNotice } from '@/stores/overlays/noticeStore';
+import { listSoundUses } from '@/stores/scenes/sceneLibrary';
+import { getScene } from '@/stores/scenes/sceneStore';
 
 async function renameSound(sound: Sound): Promise<void> {
     const name = await requestName({

@@ -1,4 +1,4 @@
-import { selectPad } from '@/stores/selectionStore';
+import { selectPad } from '@/stores/editing/selectionStore';
 import { type RefObject, useEffect, useState } from 'react';
 import { openImportSheet } from './libraryActions';
 

@@ -8,7 +8,7 @@ import { usePadIdentity } from '@/hooks/usePadIdentity';
 import { useTheme } from '@/hooks/useTheme';
 import { DEFAULT_PAD_VOLUME, type Pad } from '@/music/pad';
 import { updatePad } from '@/music/sceneEdits';
-import { editScene, type GestureId, useScene } from '@/stores/sceneStore';
+import { editScene, type GestureId, useScene } from '@/stores/scenes/sceneStore';
 import { formatPan, formatSpokenPan } from '@/utils/formatLevels';
 import { View } from 'react-native';
 import { LevelMeter } from './LevelMeter';

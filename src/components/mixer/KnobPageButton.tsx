@@ -1,7 +1,7 @@
 import { AppText } from '@/components/ui/AppText';
 import { Touchable } from '@/components/ui/Touchable';
 import { useTheme } from '@/hooks/useTheme';
-import { formatSlotName } from '@/music/effectText';
+import { formatSlotName } from '@/music/effects/effectText';
 import { View } from 'react-native';
 import type { StripKnob } from './mixerLayout';
 

@@ -3,7 +3,7 @@ import { Card } from '@/components/ui/Card';
 import { getStatusSharedValue } from '@/hooks/useEngineStatus';
 import { useTheme } from '@/hooks/useTheme';
 import { applyChanges } from '@/music/sceneEdits';
-import { editScene, useScene } from '@/stores/sceneStore';
+import { editScene, useScene } from '@/stores/scenes/sceneStore';
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { LevelMeter } from './LevelMeter';

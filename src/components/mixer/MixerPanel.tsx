@@ -1,7 +1,7 @@
 import { useMeasuredSize } from '@/hooks/useMeasuredSize';
 import { useTheme } from '@/hooks/useTheme';
 import { PAD_INDEXES } from '@/music/padMask';
-import { getSelectedPadIndex } from '@/stores/selectionStore';
+import { getSelectedPadIndex } from '@/stores/editing/selectionStore';
 import { splitIntoGroups } from '@/utils/groups';
 import { useState } from 'react';
 import { type StyleProp, View, type ViewStyle } from 'react-native';

@@ -1,5 +1,5 @@
 import { TOUCH_TARGET_SIZE } from '@/constants/theme';
-import { SLOT_INDEXES } from '@/music/effects';
+import { SLOT_INDEXES } from '@/music/effects/effects';
 import { splitIntoGroups } from '@/utils/groups';
 
 // In points.

@@ -1,9 +1,9 @@
 import { Row } from '@/components/ui/Row';
 import { Stepper } from '@/components/ui/Stepper';
 import { useTheme } from '@/hooks/useTheme';
-import { getPitchShiftSemitones } from '@/music/loops';
-import { formatTempo } from '@/music/tempo';
-import { useScene } from '@/stores/sceneStore';
+import { getPitchShiftSemitones } from '@/music/samples/loops';
+import { formatTempo } from '@/music/tempo/tempo';
+import { useScene } from '@/stores/scenes/sceneStore';
 import { formatSigned } from '@/utils/format';
 import { MAX_LOOP_BARS } from '@engine/protocol/limits';
 

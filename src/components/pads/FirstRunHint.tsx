@@ -2,7 +2,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
 import { useTheme } from '@/hooks/useTheme';
-import { useScene } from '@/stores/sceneStore';
+import { useScene } from '@/stores/scenes/sceneStore';
 import { updateSettings, useSetting } from '@/stores/settingsStore';
 import { View } from 'react-native';
 

@@ -2,10 +2,15 @@ import { SectionHeader } from '@/components/ui/SectionHeader';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { ToggleRow } from '@/components/ui/ToggleRow';
 import { useTheme } from '@/hooks/useTheme';
-import { getSelectionSeconds, MIN_LOOP_SECONDS, setSampleBars, setSampleKind } from '@/music/loops';
 import type { Sample } from '@/music/sample';
-import { editSample } from '@/stores/editorStore';
-import { useScene } from '@/stores/sceneStore';
+import {
+    getSelectionSeconds,
+    MIN_LOOP_SECONDS,
+    setSampleBars,
+    setSampleKind,
+} from '@/music/samples/loops';
+import { editSample } from '@/stores/editing/editorStore';
+import { useScene } from '@/stores/scenes/sceneStore';
 import type { SampleKind } from '@engine/protocol/enums';
 import { BarsRow } from './BarsRow';
 import { confirmLoopTrim } from './confirmLoopTrim';

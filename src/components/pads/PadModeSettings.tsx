@@ -5,7 +5,7 @@ import { useTheme } from '@/hooks/useTheme';
 import type { Pad } from '@/music/pad';
 import { setPlayMode } from '@/music/padEdits';
 import { updatePad } from '@/music/sceneEdits';
-import { editScene, getScene } from '@/stores/sceneStore';
+import { editScene, getScene } from '@/stores/scenes/sceneStore';
 import type { PlayMode } from '@engine/protocol/enums';
 import { confirmLoopTrim } from './confirmLoopTrim';
 import { createOptions, PLAY_MODE_LABELS, START_MODE_LABELS } from './padLabels';

@@ -4,7 +4,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import { useTheme } from '@/hooks/useTheme';
 import { getPadName } from '@/music/pad';
 import { PAD_INDEXES } from '@/music/padMask';
-import { useScene } from '@/stores/sceneStore';
+import { useScene } from '@/stores/scenes/sceneStore';
 import { View } from 'react-native';
 
 interface PadPickerProps {

@@ -1,5 +1,5 @@
 import type { Sample } from '@/music/sample';
-import { requestConfirmation } from '@/stores/dialogStore';
+import { requestConfirmation } from '@/stores/overlays/dialogStore';
 import { MAX_LOOP_BARS } from '@engine/protocol/limits';
 
 export const TRIM_LOOP_LABEL = `Trim to ${MAX_LOOP_BARS} bars`;

@@ -3,10 +3,10 @@ import { triggerHaptic } from '@/components/ui/haptics';
 import { ACTIVATION_HOLD_MS } from '@/constants/input';
 import { DEFAULT_VELOCITY } from '@/music/pattern';
 import { sendCommands } from '@/services/audio/engine';
-import { isGestureInProgress } from '@/stores/gestureIds';
-import { useIsEditingPads } from '@/stores/padEditModeStore';
-import { getScene } from '@/stores/sceneStore';
-import { selectPad } from '@/stores/selectionStore';
+import { isGestureInProgress } from '@/stores/editing/gestureIds';
+import { useIsEditingPads } from '@/stores/editing/padEditModeStore';
+import { selectPad } from '@/stores/editing/selectionStore';
+import { getScene } from '@/stores/scenes/sceneStore';
 import { router } from 'expo-router';
 
 /** Waits a frame: in a browser, rendering the selection would delay the other fingers of a chord. */

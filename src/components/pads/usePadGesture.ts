@@ -1,7 +1,7 @@
 import { useSwipeGestures } from '@/contexts/SwipeContext';
 import { DEFAULT_VELOCITY } from '@/music/pattern';
 import { getServices } from '@/services/services';
-import { useScene } from '@/stores/sceneStore';
+import { useScene } from '@/stores/scenes/sceneStore';
 import { OPCODES } from '@engine/protocol/commands';
 import { MAX_VELOCITY } from '@engine/protocol/limits';
 import { useCallback, useEffect } from 'react';

@@ -3,9 +3,9 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { ErrorState } from '@/components/ui/ErrorState';
 import { useTheme } from '@/hooks/useTheme';
 import { getServices } from '@/services/services';
-import { showMessage } from '@/stores/dialogStore';
-import { retryMicrophone } from '@/stores/microphoneStore';
-import { useTakeStore } from '@/stores/takeStore';
+import { showMessage } from '@/stores/overlays/dialogStore';
+import { retryMicrophone } from '@/stores/recording/microphoneStore';
+import { useTakeStore } from '@/stores/recording/takeStore';
 
 async function openSettings() {
     const { audioSession } = getServices();

@@ -3,7 +3,7 @@ import { createToggleProps } from '@/components/ui/toggleProps';
 import { Touchable } from '@/components/ui/Touchable';
 import { useCoarseStatus } from '@/hooks/useCoarseStatus';
 import { useTheme } from '@/hooks/useTheme';
-import { toggleSessionRecording, useSessionStore } from '@/stores/sessionStore';
+import { toggleSessionRecording, useSessionStore } from '@/stores/recording/sessionStore';
 import { formatClockTime } from '@/utils/format';
 import { ActivityIndicator, View } from 'react-native';
 

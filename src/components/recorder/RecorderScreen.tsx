@@ -4,9 +4,14 @@ import { Screen } from '@/components/ui/Screen';
 import { useLayout } from '@/hooks/useLayout';
 import { useTheme } from '@/hooks/useTheme';
 import { PAD_INDEXES } from '@/music/padMask';
-import { acquireMicrophone, useMicrophoneState } from '@/stores/microphoneStore';
-import { selectPad } from '@/stores/selectionStore';
-import { clearLastTake, finishTake, selectEmptyPad, useTakeStore } from '@/stores/takeStore';
+import { selectPad } from '@/stores/editing/selectionStore';
+import { acquireMicrophone, useMicrophoneState } from '@/stores/recording/microphoneStore';
+import {
+    clearLastTake,
+    finishTake,
+    selectEmptyPad,
+    useTakeStore,
+} from '@/stores/recording/takeStore';
 import { useFocusEffect, useLocalSearchParams } from 'expo-router';
 import { useEffect } from 'react';
 import { View } from 'react-native';

@@ -1,9 +1,9 @@
 import { AppText } from '@/components/ui/AppText';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { useTheme } from '@/hooks/useTheme';
-import { LOOP_TAKE_BARS } from '@/music/takes';
+import { LOOP_TAKE_BARS } from '@/music/samples/takes';
+import { clearLastTake, useTakeStore } from '@/stores/recording/takeStore';
 import { type Settings, updateSettings, useSetting } from '@/stores/settingsStore';
-import { clearLastTake, useTakeStore } from '@/stores/takeStore';
 import { formatCount } from '@/utils/format';
 import { View } from 'react-native';
 

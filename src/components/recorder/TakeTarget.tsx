@@ -6,8 +6,8 @@ import { useLayout } from '@/hooks/useLayout';
 import { usePadIdentity } from '@/hooks/usePadIdentity';
 import { useTheme } from '@/hooks/useTheme';
 import { PAD_INDEXES } from '@/music/padMask';
-import { selectPad, useSelectedPadIndex } from '@/stores/selectionStore';
-import { useTakeStore } from '@/stores/takeStore';
+import { selectPad, useSelectedPadIndex } from '@/stores/editing/selectionStore';
+import { useTakeStore } from '@/stores/recording/takeStore';
 import { View } from 'react-native';
 
 /** In points. Shorter windows choose from one scrolling row. */

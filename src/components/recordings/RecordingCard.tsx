@@ -6,15 +6,15 @@ import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Touchable } from '@/components/ui/Touchable';
 import { useTheme } from '@/hooks/useTheme';
 import type { Recording } from '@/services/recordings/sessionFiles';
-import { useIsFullEdition } from '@/stores/editionStore';
+import { useIsFullEdition } from '@/stores/editions/editionStore';
 import {
     deleteRecording,
     renameRecording,
     saveRecordingAsWav,
     shareRecording,
     toggleRecordingPlayback,
-} from '@/stores/recordingActions';
-import { useRecordingPlayerStore } from '@/stores/recordingPlayerStore';
+} from '@/stores/recording/recordingActions';
+import { useRecordingPlayerStore } from '@/stores/recording/recordingPlayerStore';
 import { updateSettings, useSetting } from '@/stores/settingsStore';
 import { formatByteCount, formatClockTime } from '@/utils/format';
 import { View } from 'react-native';

@@ -8,13 +8,13 @@ import { useStatusState } from '@/hooks/useEngineStatus';
 import { useTheme } from '@/hooks/useTheme';
 import type { AudioSessionEvent } from '@/services/audio-session/AudioSession';
 import { getServices } from '@/services/services';
-import { refreshRecordings, useRecordingListStore } from '@/stores/recordingListStore';
+import { refreshRecordings, useRecordingListStore } from '@/stores/recording/recordingListStore';
 import {
     cueRecording,
     pauseRecording,
     useRecordingPlayerStore,
-} from '@/stores/recordingPlayerStore';
-import { useSessionStore } from '@/stores/sessionStore';
+} from '@/stores/recording/recordingPlayerStore';
+import { useSessionStore } from '@/stores/recording/sessionStore';
 import { router } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { FlatList } from 'react-native';

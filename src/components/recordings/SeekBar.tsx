@@ -7,7 +7,7 @@ import {
     cueRecording,
     resumeRecording,
     useRecordingPlayerStore,
-} from '@/stores/recordingPlayerStore';
+} from '@/stores/recording/recordingPlayerStore';
 import { formatClockTime } from '@/utils/format';
 import { useRef } from 'react';
 import { View } from 'react-native';

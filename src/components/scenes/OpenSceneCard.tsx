@@ -2,11 +2,11 @@ import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { useTheme } from '@/hooks/useTheme';
-import { formatTempo } from '@/music/tempo';
+import { formatTempo } from '@/music/tempo/tempo';
 import { summarizeScene } from '@/services/scenes/sceneSummary';
-import { useIsFullEdition } from '@/stores/editionStore';
-import { saveScene, saveSceneAs } from '@/stores/sceneSaving';
-import { selectHasUnsavedEdits, useScene, useSceneStore } from '@/stores/sceneStore';
+import { useIsFullEdition } from '@/stores/editions/editionStore';
+import { saveScene, saveSceneAs } from '@/stores/scenes/sceneSaving';
+import { selectHasUnsavedEdits, useScene, useSceneStore } from '@/stores/scenes/sceneStore';
 import { View } from 'react-native';
 import { SceneThumbnail } from './SceneThumbnail';
 

@@ -3,11 +3,16 @@ import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
 import { useLayout } from '@/hooks/useLayout';
 import { useTheme } from '@/hooks/useTheme';
-import { useIsFullEdition } from '@/stores/editionStore';
-import { openNewScene, openScene, renameScene } from '@/stores/sceneActions';
-import { saveScene, saveSceneAs } from '@/stores/sceneSaving';
-import { getScene, selectHasUnsavedEdits, useScene, useSceneStore } from '@/stores/sceneStore';
-import { exportScene } from '@/stores/sceneTransfer';
+import { useIsFullEdition } from '@/stores/editions/editionStore';
+import { openNewScene, openScene, renameScene } from '@/stores/scenes/sceneActions';
+import { saveScene, saveSceneAs } from '@/stores/scenes/sceneSaving';
+import {
+    getScene,
+    selectHasUnsavedEdits,
+    useScene,
+    useSceneStore,
+} from '@/stores/scenes/sceneStore';
+import { exportScene } from '@/stores/scenes/sceneTransfer';
 import { navigateBack } from '@/utils/navigation';
 import { router, usePathname } from 'expo-router';
 import { View } from 'react-native';

@@ -3,10 +3,10 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Row } from '@/components/ui/Row';
 import { useTheme } from '@/hooks/useTheme';
 import type { SceneSummary } from '@/services/scenes/sceneSummary';
-import { requestChoice } from '@/stores/dialogStore';
-import { deleteScene, duplicateScene, renameScene } from '@/stores/sceneActions';
-import { useScene } from '@/stores/sceneStore';
-import { exportScene } from '@/stores/sceneTransfer';
+import { requestChoice } from '@/stores/overlays/dialogStore';
+import { deleteScene, duplicateScene, renameScene } from '@/stores/scenes/sceneActions';
+import { useScene } from '@/stores/scenes/sceneStore';
+import { exportScene } from '@/stores/scenes/sceneTransfer';
 import { describeScene } from './sceneText';
 import { SceneThumbnail } from './SceneThumbnail';
 

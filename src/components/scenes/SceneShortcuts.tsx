@@ -3,9 +3,9 @@ import { createToggleProps } from '@/components/ui/toggleProps';
 import { Touchable } from '@/components/ui/Touchable';
 import { useRecentScenes } from '@/hooks/useRecentScenes';
 import { useTheme } from '@/hooks/useTheme';
-import { formatTempo } from '@/music/tempo';
-import { BUILT_IN_SUMMARIES } from '@/stores/sceneLibrary';
-import { useScene } from '@/stores/sceneStore';
+import { formatTempo } from '@/music/tempo/tempo';
+import { BUILT_IN_SUMMARIES } from '@/stores/scenes/sceneLibrary';
+import { useScene } from '@/stores/scenes/sceneStore';
 import { View } from 'react-native';
 import { SceneThumbnail } from './SceneThumbnail';
 

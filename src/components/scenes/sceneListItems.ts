@@ -1,6 +1,6 @@
 import type { SceneListing } from '@/services/scenes/sceneRepository';
 import type { SceneSummary } from '@/services/scenes/sceneSummary';
-import { BUILT_IN_SUMMARIES } from '@/stores/sceneLibrary';
+import { BUILT_IN_SUMMARIES } from '@/stores/scenes/sceneLibrary';
 import { filterByQuery } from '@/utils/search';
 
 export type SceneListItem = { key: string } & (

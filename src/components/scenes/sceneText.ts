@@ -1,4 +1,4 @@
-import { formatTempo } from '@/music/tempo';
+import { formatTempo } from '@/music/tempo/tempo';
 import type { SceneSummary } from '@/services/scenes/sceneSummary';
 
 const DATE_FORMAT = new Intl.DateTimeFormat(undefined, {

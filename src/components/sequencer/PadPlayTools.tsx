@@ -1,11 +1,11 @@
 import { IconButton } from '@/components/ui/IconButton';
 import { useTheme } from '@/hooks/useTheme';
-import { useScene } from '@/stores/sceneStore';
 import {
     captureLastPhrase,
     toggleStepRecording,
     useIsRecordingSteps,
-} from '@/stores/stepRecordingStore';
+} from '@/stores/editing/stepRecordingStore';
+import { useScene } from '@/stores/scenes/sceneStore';
 import { router } from 'expo-router';
 import { View } from 'react-native';
 import { CaptureIcon, MetronomeIcon, RecordStepsIcon } from './toolIcons';

@@ -1,8 +1,8 @@
 import { Chip } from '@/components/ui/Chip';
 import { usePadIdentity } from '@/hooks/usePadIdentity';
 import { useTheme } from '@/hooks/useTheme';
-import { hasStepsOnPage, MAX_PAGE_COUNT, STEPS_PER_PAGE } from '@/music/patternEdits';
-import { showPage, useSequencerStore } from '@/stores/sequencerStore';
+import { hasStepsOnPage, MAX_PAGE_COUNT, STEPS_PER_PAGE } from '@/music/sequencer/patternEdits';
+import { showPage, useSequencerStore } from '@/stores/editing/sequencerStore';
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { MarkedSegment } from './MarkedSegment';

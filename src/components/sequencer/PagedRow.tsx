@@ -1,9 +1,9 @@
 import { useMeasuredSize } from '@/hooks/useMeasuredSize';
 import { useTheme } from '@/hooks/useTheme';
-import { STEPS_PER_PAGE } from '@/music/patternEdits';
+import { STEPS_PER_PAGE } from '@/music/sequencer/patternEdits';
 import { readStatusValue } from '@/services/audio/engine';
-import type { GestureId } from '@/stores/sceneStore';
 import { pointerStyles } from '@/components/ui/pointerStyles';
+import type { GestureId } from '@/stores/scenes/sceneStore';
 import { clampValue } from '@/utils/valueRange';
 import { type ReactNode, useDeferredValue, useState } from 'react';
 import { type StyleProp, View, type ViewStyle } from 'react-native';

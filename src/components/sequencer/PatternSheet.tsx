@@ -16,6 +16,7 @@ import {
     STEP_LENGTHS,
     VARIATION_NAMES,
 } from '@/music/pattern';
+import { applyChanges } from '@/music/sceneEdits';
 import {
     canDoublePattern,
     clearPattern,
@@ -24,18 +25,17 @@ import {
     type PatternEdit,
     setTripletFeel,
     shiftPattern,
-} from '@/music/patternEdits';
-import { applyChanges } from '@/music/sceneEdits';
-import { getSelectedPattern } from '@/music/tracks';
-import { showNotice } from '@/stores/noticeStore';
-import { type GestureId, useScene } from '@/stores/sceneStore';
-import { useSelectedPadIndex } from '@/stores/selectionStore';
+} from '@/music/sequencer/patternEdits';
+import { getSelectedPattern } from '@/music/sequencer/tracks';
+import { useSelectedPadIndex } from '@/stores/editing/selectionStore';
 import {
     copySelectedPattern,
     editPattern,
     pasteCopiedPattern,
     useSequencerStore,
-} from '@/stores/sequencerStore';
+} from '@/stores/editing/sequencerStore';
+import { showNotice } from '@/stores/overlays/noticeStore';
+import { type GestureId, useScene } from '@/stores/scenes/sceneStore';
 import { formatCount } from '@/utils/format';
 import { navigateBack } from '@/utils/navigation';
 import { MAX_STEP_COUNT } from '@engine/protocol/limits';

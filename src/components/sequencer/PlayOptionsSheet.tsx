@@ -6,7 +6,7 @@ import { useTheme } from '@/hooks/useTheme';
 import { STEP_LENGTHS, type StepLength } from '@/music/pattern';
 import type { Scene } from '@/music/scene';
 import { applyChanges } from '@/music/sceneEdits';
-import { editScene, useScene } from '@/stores/sceneStore';
+import { editScene, useScene } from '@/stores/scenes/sceneStore';
 import { type Settings, updateSettings, useSetting } from '@/stores/settingsStore';
 
 const METRONOME_OPTIONS: SelectOption<Settings['metronomeMode']>[] = [

@@ -1,9 +1,9 @@
 import { useTheme } from '@/hooks/useTheme';
-import { getStep } from '@/music/patternEdits';
-import { describeStep, formatStepContent } from '@/music/stepParameters';
-import { getSelectedPattern } from '@/music/tracks';
-import { useScene } from '@/stores/sceneStore';
-import { selectPad } from '@/stores/selectionStore';
+import { getStep } from '@/music/sequencer/patternEdits';
+import { describeStep, formatStepContent } from '@/music/sequencer/stepParameters';
+import { getSelectedPattern } from '@/music/sequencer/tracks';
+import { selectPad } from '@/stores/editing/selectionStore';
+import { useScene } from '@/stores/scenes/sceneStore';
 import { type StyleProp, View, type ViewStyle } from 'react-native';
 import { PagedRow, type RowSpan } from './PagedRow';
 import { StepCell } from './StepCell';

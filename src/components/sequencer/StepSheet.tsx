@@ -5,12 +5,12 @@ import { Stepper } from '@/components/ui/Stepper';
 import { ToggleRow } from '@/components/ui/ToggleRow';
 import { useTheme } from '@/hooks/useTheme';
 import { getPadName } from '@/music/pad';
-import { getStep } from '@/music/patternEdits';
-import { listStepParameters, type StepParameter } from '@/music/stepParameters';
-import { getSelectedPattern, type StepAddress } from '@/music/tracks';
-import { type GestureId, useScene } from '@/stores/sceneStore';
-import { useSelectedPadIndex } from '@/stores/selectionStore';
-import { offsetStepValue, setStepValue } from '@/stores/sequencerStore';
+import { getStep } from '@/music/sequencer/patternEdits';
+import { listStepParameters, type StepParameter } from '@/music/sequencer/stepParameters';
+import { getSelectedPattern, type StepAddress } from '@/music/sequencer/tracks';
+import { useSelectedPadIndex } from '@/stores/editing/selectionStore';
+import { offsetStepValue, setStepValue } from '@/stores/editing/sequencerStore';
+import { type GestureId, useScene } from '@/stores/scenes/sceneStore';
 import { clampValue } from '@/utils/valueRange';
 import { toggleStep } from './strokes';
 

@@ -1,9 +1,9 @@
 import { TextTabs } from '@/components/ui/TextTabs';
 import { usePadIdentity } from '@/hooks/usePadIdentity';
 import { useTheme } from '@/hooks/useTheme';
-import { listStepParameters } from '@/music/stepParameters';
-import { useScene } from '@/stores/sceneStore';
-import { useSequencerStore } from '@/stores/sequencerStore';
+import { listStepParameters } from '@/music/sequencer/stepParameters';
+import { useSequencerStore } from '@/stores/editing/sequencerStore';
+import { useScene } from '@/stores/scenes/sceneStore';
 import { Fragment } from 'react';
 import { View } from 'react-native';
 import { EmptyTrack } from './EmptyTrack';

@@ -5,10 +5,10 @@ import { useTheme } from '@/hooks/useTheme';
 import { getPadName } from '@/music/pad';
 import { PAD_INDEXES } from '@/music/padMask';
 import { VARIATION_NAMES } from '@/music/pattern';
-import { STEPS_PER_PAGE } from '@/music/patternEdits';
-import { useScene } from '@/stores/sceneStore';
-import { selectPad, useIsPadSelected } from '@/stores/selectionStore';
-import { auditionTrack } from '@/stores/sequencerStore';
+import { STEPS_PER_PAGE } from '@/music/sequencer/patternEdits';
+import { selectPad, useIsPadSelected } from '@/stores/editing/selectionStore';
+import { auditionTrack } from '@/stores/editing/sequencerStore';
+import { useScene } from '@/stores/scenes/sceneStore';
 import { type StyleProp, View, type ViewStyle } from 'react-native';
 import { StepRow } from './StepRow';
 

@@ -1,4 +1,4 @@
-import { STEPS_PER_PAGE } from '@/music/patternEdits';
+import { STEPS_PER_PAGE } from '@/music/sequencer/patternEdits';
 import type { RowSpan } from './PagedRow';
 
 /** Splits a page into one row of 16 steps, or two of 8 where 16 would be too narrow to touch. */

@@ -1,11 +1,11 @@
 /** What a finger does on steps and on lanes. */
 import { triggerHaptic } from '@/components/ui/haptics';
 import type { Step } from '@/music/pattern';
-import { getStep } from '@/music/patternEdits';
-import type { StepParameter } from '@/music/stepParameters';
-import { type StepAddress, updateTrackStep } from '@/music/tracks';
-import { editScene, type GestureId } from '@/stores/sceneStore';
-import { getPattern, offsetStepValue, setStepValue } from '@/stores/sequencerStore';
+import { getStep } from '@/music/sequencer/patternEdits';
+import type { StepParameter } from '@/music/sequencer/stepParameters';
+import { type StepAddress, updateTrackStep } from '@/music/sequencer/tracks';
+import { getPattern, offsetStepValue, setStepValue } from '@/stores/editing/sequencerStore';
+import { editScene, type GestureId } from '@/stores/scenes/sceneStore';
 import { convertFractionToValue } from '@/utils/valueRange';
 import { ROOT_NOTE } from '@engine/protocol/limits';
 import { router } from 'expo-router';

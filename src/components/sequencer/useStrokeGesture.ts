@@ -1,6 +1,6 @@
 import { useSwipeGestures } from '@/contexts/SwipeContext';
 import { useGestureId } from '@/hooks/useGestureId';
-import type { GestureId } from '@/stores/sceneStore';
+import type { GestureId } from '@/stores/scenes/sceneStore';
 import { useEffect, useState } from 'react';
 import { Gesture, PointerType, type TouchData } from 'react-native-gesture-handler';
 import { strokeCount } from './useVisiblePage';

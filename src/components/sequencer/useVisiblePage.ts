@@ -1,7 +1,7 @@
 import { getStatusSharedValue } from '@/hooks/useEngineStatus';
-import { countPages, STEPS_PER_PAGE } from '@/music/patternEdits';
-import { useScene } from '@/stores/sceneStore';
-import { useSequencerStore } from '@/stores/sequencerStore';
+import { countPages, STEPS_PER_PAGE } from '@/music/sequencer/patternEdits';
+import { useSequencerStore } from '@/stores/editing/sequencerStore';
+import { useScene } from '@/stores/scenes/sceneStore';
 import {
     makeMutable,
     useAnimatedReaction,

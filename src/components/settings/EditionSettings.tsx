@@ -1,7 +1,7 @@
 import { Row } from '@/components/ui/Row';
 import { getServices } from '@/services/services';
-import { restoreFullEdition, useIsFullEdition } from '@/stores/editionStore';
-import { showNotice } from '@/stores/noticeStore';
+import { restoreFullEdition, useIsFullEdition } from '@/stores/editions/editionStore';
+import { showNotice } from '@/stores/overlays/noticeStore';
 import { router } from 'expo-router';
 
 async function restorePurchase(): Promise<void> {

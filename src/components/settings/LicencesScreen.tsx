@@ -2,7 +2,7 @@ import { ErrorState } from '@/components/ui/ErrorState';
 import { LoadingState } from '@/components/ui/LoadingState';
 import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
-import { showMessage } from '@/stores/dialogStore';
+import { showMessage } from '@/stores/overlays/dialogStore';
 import { useQuery } from '@tanstack/react-query';
 import { FlatList } from 'react-native';
 

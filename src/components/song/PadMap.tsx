@@ -1,7 +1,7 @@
 import { useTheme } from '@/hooks/useTheme';
-import { listSectionPads } from '@/music/bounce';
 import type { Section } from '@/music/scene';
-import { useScene } from '@/stores/sceneStore';
+import { listSectionPads } from '@/music/song/bounce';
+import { useScene } from '@/stores/scenes/sceneStore';
 import { View } from 'react-native';
 
 /** A miniature of the pads, with those that the section plays lit. */

@@ -5,16 +5,21 @@ import { SectionHeader } from '@/components/ui/SectionHeader';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Sheet } from '@/components/ui/Sheet';
 import { useTheme } from '@/hooks/useTheme';
-import { listClockedPads } from '@/music/bounce';
 import { getPadName } from '@/music/pad';
 import { VARIATION_NAMES } from '@/music/pattern';
 import type { Section } from '@/music/scene';
 import { replaceItem } from '@/music/sceneEdits';
-import { deleteSection, isPadOnInSection, switchPadInSection, updateSection } from '@/music/song';
-import { hasTrackSteps } from '@/music/tracks';
-import { requestName } from '@/stores/namePrompt';
-import { editScene, useScene } from '@/stores/sceneStore';
-import { overwriteSection } from '@/stores/songStore';
+import { hasTrackSteps } from '@/music/sequencer/tracks';
+import { listClockedPads } from '@/music/song/bounce';
+import {
+    deleteSection,
+    isPadOnInSection,
+    switchPadInSection,
+    updateSection,
+} from '@/music/song/song';
+import { overwriteSection } from '@/stores/editing/songStore';
+import { requestName } from '@/stores/overlays/namePrompt';
+import { editScene, useScene } from '@/stores/scenes/sceneStore';
 import { navigateBack } from '@/utils/navigation';
 import { useLocalSearchParams } from 'expo-router';
 import { View } from 'react-native';

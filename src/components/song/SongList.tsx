@@ -1,9 +1,9 @@
 import { Chip } from '@/components/ui/Chip';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { useTheme } from '@/hooks/useTheme';
-import { getBarsSeconds } from '@/music/loops';
-import { appendSongEntry, countSongBars } from '@/music/song';
-import { editScene, useScene } from '@/stores/sceneStore';
+import { getBarsSeconds } from '@/music/samples/loops';
+import { appendSongEntry, countSongBars } from '@/music/song/song';
+import { editScene, useScene } from '@/stores/scenes/sceneStore';
 import { formatClockTime, formatCount } from '@/utils/format';
 import { MAX_SONG_ENTRY_COUNT } from '@engine/protocol/limits';
 import { View } from 'react-native';

@@ -1,5 +1,5 @@
 import { TextField } from '@/components/ui/TextField';
-import { formatBpm, parseBpm } from '@/music/tempo';
+import { formatBpm, parseBpm } from '@/music/tempo/tempo';
 import { MAX_BPM, MIN_BPM } from '@engine/protocol/limits';
 import { useState } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';

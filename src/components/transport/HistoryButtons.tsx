@@ -1,6 +1,6 @@
 import { IconButton } from '@/components/ui/IconButton';
 import { useTheme } from '@/hooks/useTheme';
-import { redoEdit, undoEdit, useSceneStore } from '@/stores/sceneStore';
+import { redoEdit, undoEdit, useSceneStore } from '@/stores/scenes/sceneStore';
 import { View } from 'react-native';
 
 export function HistoryButtons() {

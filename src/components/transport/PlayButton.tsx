@@ -1,7 +1,7 @@
 import { IconButton } from '@/components/ui/IconButton';
 import { useStatusState } from '@/hooks/useEngineStatus';
 import { readStatusValue, sendCommands } from '@/services/audio/engine';
-import { togglePlayback } from '@/stores/transportStore';
+import { togglePlayback } from '@/stores/playback/transportStore';
 
 function cutTailsIfStopped() {
     if (!readStatusValue('isPlaying')) sendCommands({ type: 'cutEffectTails' });

@@ -2,7 +2,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
 import { useTheme } from '@/hooks/useTheme';
-import { selectHasUnsavedEdits, useScene, useSceneStore } from '@/stores/sceneStore';
+import { selectHasUnsavedEdits, useScene, useSceneStore } from '@/stores/scenes/sceneStore';
 import { router } from 'expo-router';
 import { View } from 'react-native';
 

@@ -1,7 +1,7 @@
 import { AppText } from '@/components/ui/AppText';
 import { Touchable } from '@/components/ui/Touchable';
 import { useTheme } from '@/hooks/useTheme';
-import { tapTempo, useIsTempoLocked } from '@/stores/transportStore';
+import { tapTempo, useIsTempoLocked } from '@/stores/playback/transportStore';
 import { createActivationProps } from '@/utils/inputProps';
 import { createPressTimeProps } from './pressTimeProps';
 

@@ -1,7 +1,7 @@
 import { RecordSessionButton } from '@/components/recorder/RecordSessionButton';
 import { useLayout } from '@/hooks/useLayout';
 import { useTheme } from '@/hooks/useTheme';
-import { useSampleLoadStore } from '@/stores/sampleLoadStore';
+import { useSampleLoadStore } from '@/stores/playback/sampleLoadStore';
 import { View } from 'react-native';
 import { BeatIndicator } from './BeatIndicator';
 import { HistoryButtons } from './HistoryButtons';

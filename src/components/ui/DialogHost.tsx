@@ -4,7 +4,7 @@ import {
     resolveDialog,
     type TextRequest,
     useCurrentDialog,
-} from '@/stores/dialogStore';
+} from '@/stores/overlays/dialogStore';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { Button } from './Button';

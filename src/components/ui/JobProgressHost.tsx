@@ -1,5 +1,5 @@
 import { useTheme } from '@/hooks/useTheme';
-import { useVisibleJob } from '@/stores/jobProgressStore';
+import { useVisibleJob } from '@/stores/overlays/jobProgressStore';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { Dialog } from './Dialog';

@@ -1,5 +1,5 @@
 import { useTheme } from '@/hooks/useTheme';
-import { dismissNotice, useCurrentNotice } from '@/stores/noticeStore';
+import { dismissNotice, useCurrentNotice } from '@/stores/overlays/noticeStore';
 import { useSegments } from 'expo-router';
 import { useEffect } from 'react';
 import { AccessibilityInfo, View } from 'react-native';

@@ -2,7 +2,7 @@ import { useSwipeGestures } from '@/contexts/SwipeContext';
 import { useGestureId } from '@/hooks/useGestureId';
 import { useMeasuredSize } from '@/hooks/useMeasuredSize';
 import { useTheme } from '@/hooks/useTheme';
-import type { GestureId } from '@/stores/sceneStore';
+import type { GestureId } from '@/stores/scenes/sceneStore';
 import { quantizeValue } from '@/utils/valueRange';
 import { useEffect, useState } from 'react';
 import { View } from 'react-native';

@@ -1,5 +1,5 @@
 import { getServices } from '@/services/services';
-import { useIsFullEdition } from '@/stores/editionStore';
+import { useIsFullEdition } from '@/stores/editions/editionStore';
 import { router } from 'expo-router';
 import { View } from 'react-native';
 

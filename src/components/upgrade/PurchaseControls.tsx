@@ -4,7 +4,11 @@ import { Button } from '@/components/ui/Button';
 import { useLayout } from '@/hooks/useLayout';
 import { useTheme } from '@/hooks/useTheme';
 import { getServices } from '@/services/services';
-import { type StoreMessage, purchaseFullEdition, restoreFullEdition } from '@/stores/editionStore';
+import {
+    type StoreMessage,
+    purchaseFullEdition,
+    restoreFullEdition,
+} from '@/stores/editions/editionStore';
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { View } from 'react-native';

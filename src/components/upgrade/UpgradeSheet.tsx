@@ -4,9 +4,13 @@ import { Icon, type IconName } from '@/components/ui/Icon';
 import { Sheet } from '@/components/ui/Sheet';
 import { useLayout } from '@/hooks/useLayout';
 import { useTheme } from '@/hooks/useTheme';
-import { type GatedAction, getPendingGatedAction, settleGatedAction } from '@/stores/editionGate';
-import { subscribeToEdition, useIsFullEdition } from '@/stores/editionStore';
-import { showNotice } from '@/stores/noticeStore';
+import {
+    type GatedAction,
+    getPendingGatedAction,
+    settleGatedAction,
+} from '@/stores/editions/editionGate';
+import { subscribeToEdition, useIsFullEdition } from '@/stores/editions/editionStore';
+import { showNotice } from '@/stores/overlays/noticeStore';
 import { navigateBack } from '@/utils/navigation';
 import { useEffect, useState } from 'react';
 import { View } from 'react-native';

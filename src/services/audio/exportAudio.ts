@@ -1,9 +1,9 @@
 /** Renders a scene into files for sharing, or into a new loop. */
-import { listPlayingPads, listSongPads, listStems } from '@/music/bounce';
-import { getBarsSeconds } from '@/music/loops';
 import type { Sound } from '@/music/sample';
+import { getBarsSeconds } from '@/music/samples/loops';
 import type { Scene } from '@/music/scene';
-import { countSongBars } from '@/music/song';
+import { listPlayingPads, listSongPads, listStems } from '@/music/song/bounce';
+import { countSongBars } from '@/music/song/song';
 import { adoptAudioFile, resolveAudioUri } from '@/services/audio-files/audioFiles';
 import { runInTemporaryDirectory } from '@/services/files/temporaryFiles';
 import { getServices } from '@/services/services';

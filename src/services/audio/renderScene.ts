@@ -2,11 +2,11 @@
  * Renders a scene offline to 24-bit 48 kHz stereo WAVs, without disturbing playback. The host is a
  * parameter, so that scripts can call.
  */
-import { getBarsSeconds } from '@/music/loops';
+import { getBarsSeconds } from '@/music/samples/loops';
 import { listSceneHashes, type Scene } from '@/music/scene';
 import { createActivePadsCommand, createSceneCommands } from '@/music/sceneCommands';
-import { capturePadStates, countSongBars } from '@/music/song';
-import { estimateTailSeconds } from '@/music/tails';
+import { capturePadStates, countSongBars } from '@/music/song/song';
+import { estimateTailSeconds } from '@/music/song/tails';
 import type { FileUri, JobOptions } from '@engine/EngineHost';
 import { type JobHost, runJob } from '@engine/jobs/runJob';
 import { type Command, encodeCommands } from '@engine/protocol/commands';

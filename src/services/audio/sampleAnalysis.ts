@@ -1,6 +1,6 @@
 /** Measurements of stored audio files. The core reads the audio; only summaries reach JavaScript. */
 import type { Sound } from '@/music/sample';
-import type { FrameRange } from '@/music/sampleEdits';
+import type { FrameRange } from '@/music/samples/sampleEdits';
 import { resolveAudioUri } from '@/services/audio-files/audioFiles';
 import { getServices } from '@/services/services';
 import type { JobOptions } from '@engine/EngineHost';

@@ -3,7 +3,7 @@
  * and the duration comes from the file, so a session that a kill cut short needs no repair.
  */
 import { nameSchema } from '@/music/name';
-import { createNumberedName } from '@/music/takes';
+import { createNumberedName } from '@/music/samples/takes';
 import { readDocument, updateDocument } from '@/services/files/documents';
 import { getFileName } from '@/services/files/paths';
 import { getServices } from '@/services/services';
