@@ -1,16 +1,15 @@
 import { AppText } from '@/components/ui/AppText';
-import { Touchable } from '@/components/ui/Touchable';
 import { useSwipeGestures } from '@/contexts/SwipeContext';
 import { useMeasuredSize } from '@/hooks/useMeasuredSize';
 import { useTheme } from '@/hooks/useTheme';
 import { getPadName, type Pad } from '@/music/pad';
 import { PAD_INDEXES } from '@/music/padMask';
-import { selectPad, useIsPadSelected, useSelectedPadIndex } from '@/stores/editing/selectionStore';
+import { useIsPadSelected, useSelectedPadIndex } from '@/stores/editing/selectionStore';
 import { useScene } from '@/stores/scenes/sceneStore';
 import { useEffect, useRef } from 'react';
 import { ScrollView, type StyleProp, View, type ViewStyle } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import { openPadSettings } from './padActions';
+import { TrackButton } from './TrackButton';
 
 // In points.
 const CHIP_WIDTH = 104;
@@ -34,15 +33,9 @@ function PadChip({ padIndex, onSelect, hasMarker }: PadSelectorProps & { padInde
     const color = isSelected ? palette.onLit : restingColor;
 
     return (
-        <Touchable
-            role="radio"
-            aria-label={`Track ${padIndex + 1}, ${getPadName(pad)}`}
-            aria-checked={isSelected}
-            onPress={() => {
-                selectPad(padIndex);
-                onSelect?.(padIndex);
-            }}
-            onLongPress={() => openPadSettings(padIndex)}
+        <TrackButton
+            padIndex={padIndex}
+            onSelect={onSelect}
             style={[tw`h-11 justify-center rounded-full px-0.5`, { width: CHIP_WIDTH }]}>
             <View
                 style={[
@@ -69,7 +62,7 @@ function PadChip({ padIndex, onSelect, hasMarker }: PadSelectorProps & { padInde
                     />
                 )}
             </View>
-        </Touchable>
+        </TrackButton>
     );
 }
 

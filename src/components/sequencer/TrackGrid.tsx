@@ -1,12 +1,11 @@
-import { openPadSettings } from '@/components/pads/padActions';
+import { TrackButton } from '@/components/pads/TrackButton';
 import { AppText } from '@/components/ui/AppText';
-import { Touchable } from '@/components/ui/Touchable';
 import { useTheme } from '@/hooks/useTheme';
 import { getPadName } from '@/music/pad';
 import { PAD_INDEXES } from '@/music/padMask';
 import { VARIATION_NAMES } from '@/music/pattern';
 import { STEPS_PER_PAGE } from '@/music/sequencer/patternEdits';
-import { selectPad, useIsPadSelected } from '@/stores/editing/selectionStore';
+import { useIsPadSelected } from '@/stores/editing/selectionStore';
 import { auditionTrack } from '@/stores/editing/sequencerStore';
 import { useScene } from '@/stores/scenes/sceneStore';
 import { type StyleProp, View, type ViewStyle } from 'react-native';
@@ -20,15 +19,9 @@ function TrackHeader({ padIndex }: { padIndex: number }) {
     const restingColor = pad.sample ? palette.text : colors.secondary;
     const textProps = { color: isSelected ? palette.onLit : restingColor, isCompact: true };
     return (
-        <Touchable
-            role="radio"
-            aria-label={`Track ${padIndex + 1}, ${getPadName(pad)}`}
-            aria-checked={isSelected}
-            onPress={() => {
-                selectPad(padIndex);
-                auditionTrack(padIndex);
-            }}
-            onLongPress={() => openPadSettings(padIndex)}
+        <TrackButton
+            padIndex={padIndex}
+            onSelect={auditionTrack}
             style={tw`w-1/6 rounded-lg py-0.5 pr-1.5`}>
             <View
                 style={[
@@ -51,7 +44,7 @@ function TrackHeader({ padIndex }: { padIndex: number }) {
                     {VARIATION_NAMES[pad.variationIndex]}
                 </AppText>
             </View>
-        </Touchable>
+        </TrackButton>
     );
 }
 
