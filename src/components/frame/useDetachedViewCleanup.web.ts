@@ -3,19 +3,28 @@ import { useEffect } from 'react';
 const POINTER_EVENTS = ['pointerdown', 'pointerup', 'pointercancel'] as const;
 
 /** The touched element and its ancestors at touch-down, which may then unmount separately. */
-const pathsByPointerId = new Map<number, EventTarget[]>();
+const pathsByPointerId = new Map<number, Element[]>();
 
 function handlePointerEvent(event: PointerEvent): void {
-    for (const target of pathsByPointerId.get(event.pointerId) ?? []) {
-        if (target instanceof Element && !target.isConnected) target.replaceChildren();
+    const { pointerId, pointerType } = event;
+    const path = event.composedPath().filter((target) => target instanceof Element);
+    for (const element of pathsByPointerId.get(pointerId) ?? []) {
+        if (!element.isConnected) {
+            element.replaceChildren();
+        } else if (!path.includes(element)) {
+            element.dispatchEvent(
+                new PointerEvent('lostpointercapture', { pointerId, pointerType }),
+            );
+        }
     }
-    if (event.type === 'pointerdown') pathsByPointerId.set(event.pointerId, event.composedPath());
-    else pathsByPointerId.delete(event.pointerId);
+    if (event.type === 'pointerdown') pathsByPointerId.set(pointerId, path);
+    else pathsByPointerId.delete(pointerId);
 }
 
 /**
- * Gesture Handler 2.32 keeps the last event of a gesture that unmounts under a finger, and with it
- * the view and its whole detached screen. Unlinking the view leaves one empty element.
+ * When an element unmounts under a finger, the browser sends the lift to whatever is there instead.
+ * Gesture Handler 2.32 then never ends the gesture, and keeps its view with the whole screen. This
+ * cancels the gestures of ancestors that missed the lift, and unlinks the views that have unmounted.
  */
 export function useDetachedViewCleanup(): void {
     useEffect(() => {
