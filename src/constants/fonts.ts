@@ -13,7 +13,6 @@ export const FONT_FAMILIES = {
     bold: 'Inter_700Bold',
 } as const;
 
-/** The argument of `useFonts` in the root layout. */
 export const FONT_ASSETS = {
     Inter_400Regular,
     Inter_500Medium,

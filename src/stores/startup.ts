@@ -1,6 +1,8 @@
+import { FONT_ASSETS } from '@/constants/fonts';
 import { listSceneHashes } from '@/music/scene';
 import { resolveAudioUri } from '@/services/audio-files/audioFiles';
 import { collectAudioGarbage } from '@/services/audio-files/garbageCollection';
+import { acquireStorageLock, type StorageLockStatus } from '@/services/files/storageLock';
 import { startStepRecording } from '@/stores/editing/stepRecordingStore';
 import { startLibrary } from '@/stores/library/libraryStore';
 import { startAudioLifecycle } from '@/stores/playback/audioLifecycle';
@@ -9,11 +11,14 @@ import { startRecordingList } from '@/stores/recording/recordingListStore';
 import { recoverTakes } from '@/stores/recording/takePlacement';
 import { startScenes } from '@/stores/scenes/sceneStartup';
 import { getScene } from '@/stores/scenes/sceneStore';
+import { loadAsync as loadFonts } from 'expo-font';
 import { create } from 'zustand';
 
-type StartupState = 'idle' | 'starting' | 'ready' | 'failed';
+type StartupState = 'starting' | 'ready' | 'storageFailed' | Exclude<StorageLockStatus, 'acquired'>;
 
-export const useStartupState = create<StartupState>(() => 'idle');
+export const useStartupState = create<StartupState>(() => 'starting');
+
+let hasStarted = false;
 
 /** Work that the pads don't wait for. */
 async function startBackgroundStores(): Promise<void> {
@@ -21,23 +26,43 @@ async function startBackgroundStores(): Promise<void> {
     await collectAudioGarbage();
 }
 
-/** Runs once, or again after a failure. */
-export async function startApp(): Promise<void> {
-    const state = useStartupState.getState();
-    if (state === 'starting' || state === 'ready') return;
-    useStartupState.setState('starting');
-    // The audio device and the engine start while the scene is read.
-    if (state === 'idle') startAudioLifecycle();
+async function startStores(): Promise<StartupState> {
     try {
         await startScenes();
     } catch (error) {
         console.error(error);
-        return useStartupState.setState('failed');
+        return 'storageFailed';
     }
     startEngineSync();
     startStepRecording();
     // A sample starts to decode once its file is located, which the first render would hold up.
     await Promise.allSettled(listSceneHashes(getScene()).map(resolveAudioUri));
-    useStartupState.setState('ready');
-    await startBackgroundStores();
+    void startBackgroundStores();
+    return 'ready';
+}
+
+async function startAudioAndStores(): Promise<StartupState> {
+    const lockStatus = await acquireStorageLock();
+    if (lockStatus !== 'acquired') return lockStatus;
+    // The audio device and the engine start while the scene is read.
+    startAudioLifecycle();
+    return startStores();
+}
+
+/** Further calls do nothing: Android mounts the app again when it recreates its activity. */
+export async function startApp(): Promise<void> {
+    if (hasStarted) return;
+    hasStarted = true;
+    const [, state] = await Promise.all([
+        // Without its fonts the app still works, in the system's typeface.
+        Promise.allSettled([loadFonts(FONT_ASSETS)]),
+        startAudioAndStores(),
+    ]);
+    useStartupState.setState(state);
+}
+
+export async function retryStartup(): Promise<void> {
+    if (useStartupState.getState() !== 'storageFailed') return;
+    useStartupState.setState('starting');
+    useStartupState.setState(await startStores());
 }

@@ -5,9 +5,9 @@ import { useTheme } from '@/hooks/useTheme';
 import { useUnsavedWorkGuard } from '@/hooks/useUnsavedWorkGuard';
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { Stack } from 'expo-router';
-import { useDetachedViewCleanup } from './useDetachedViewCleanup';
 import { useReducedMotion } from 'react-native-reanimated';
 import { RouteFrame } from './RouteFrame';
+import { useDetachedViewCleanup } from './useDetachedViewCleanup';
 
 const queryClient = new QueryClient();
 

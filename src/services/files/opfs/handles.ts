@@ -1,10 +1,13 @@
 import { getFileName, getParentPath } from '@/services/files/paths';
 
+let rootDirectory: FileSystemDirectoryHandle | undefined;
+
 export async function getDirectoryHandle(
     path: string,
     options?: FileSystemGetDirectoryOptions,
 ): Promise<FileSystemDirectoryHandle> {
-    let directory = await navigator.storage.getDirectory();
+    rootDirectory ??= await navigator.storage.getDirectory();
+    let directory = rootDirectory;
     for (const name of path.split('/').filter(Boolean)) {
         directory = await directory.getDirectoryHandle(name, options);
     }
