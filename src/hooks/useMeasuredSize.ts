@@ -1,13 +1,23 @@
-import { useState } from 'react';
-import type { LayoutChangeEvent } from 'react-native';
+import { useLayoutEffect, useRef, useState } from 'react';
+import type { LayoutChangeEvent, View } from 'react-native';
 
-/** The size of the view that receives `onLayout`; 0 × 0 until its first layout. */
+/** The size, in whole points, of the view that receives `measureProps`; 0 × 0 in the first render. */
 export function useMeasuredSize() {
+    const ref = useRef<View>(null);
     const [width, setWidth] = useState(0);
     const [height, setHeight] = useState(0);
+
+    // onLayout arrives after the first paint, which would show the view without its content.
+    useLayoutEffect(() => {
+        setWidth(ref.current?.offsetWidth ?? 0);
+        setHeight(ref.current?.offsetHeight ?? 0);
+    }, []);
+
     const onLayout = ({ nativeEvent: { layout } }: LayoutChangeEvent) => {
-        setWidth(layout.width);
-        setHeight(layout.height);
+        // A browser reports 0 × 0 while another route covers the view, which keeps its content.
+        if (layout.width === 0) return;
+        setWidth(Math.round(layout.width));
+        setHeight(Math.round(layout.height));
     };
-    return { width, height, onLayout };
+    return { width, height, measureProps: { ref, onLayout } };
 }

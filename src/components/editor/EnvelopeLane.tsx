@@ -36,7 +36,7 @@ const LANES = {
 export function EnvelopeLane({ padIndex, sample, kind }: EditedPadProps & { kind: EnvelopeKind }) {
     const { tw, colors } = useTheme();
     const { palette } = usePadIdentity(padIndex);
-    const { width, height, onLayout } = useMeasuredSize();
+    const { width, height, measureProps } = useMeasuredSize();
     const axis = useFrameAxis(sample, width, sample.reversed);
     const lane = { padIndex, kind, width, height };
     const gesture = useStrokeGesture((touch, gestureId) => beginLaneStroke(lane, touch, gestureId));
@@ -66,7 +66,7 @@ export function EnvelopeLane({ padIndex, sample, kind }: EditedPadProps & { kind
                 <View
                     role="group"
                     aria-label={`${label} lane`}
-                    onLayout={onLayout}
+                    {...measureProps}
                     style={tw`flex-1 overflow-hidden`}>
                     <View aria-hidden style={[tw`absolute inset-0`, pointerStyles.none]}>
                         <LaneCanvas

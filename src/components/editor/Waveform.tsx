@@ -23,7 +23,7 @@ export function Waveform({
 }: EditedPadProps & { overview: Peaks | null }) {
     const { tw } = useTheme();
     const { palette } = usePadIdentity(padIndex);
-    const { width, height, onLayout } = useMeasuredSize();
+    const { width, height, measureProps } = useMeasuredSize();
     const cardRef = useRef<View>(null);
     const bounds = { startFrame: sample.cutStartFrame, endFrame: sample.cutEndFrame };
     const axis = useFrameAxis(bounds, width, sample.reversed);
@@ -37,7 +37,7 @@ export function Waveform({
                 <View
                     role="group"
                     aria-label="Waveform"
-                    onLayout={onLayout}
+                    {...measureProps}
                     style={tw`flex-1 overflow-hidden`}>
                     {!overview && <LoadingState label="Reading the sound" />}
                     {width > 0 && (

@@ -24,7 +24,7 @@ type PanelView = 'field' | 'picker' | 'sends';
 /** The four slots, and the selected one's chain, X/Y field and sends. */
 export function EffectsPanel({ style }: { style: StyleProp<ViewStyle> }) {
     const { tw, colors } = useTheme();
-    const { width, height, onLayout } = useMeasuredSize();
+    const { width, height, measureProps } = useMeasuredSize();
     const { slotIndex, chainIndex: selectedChainIndex } = useSelectedEffect();
     const types = useScene(
         useShallow((scene) => scene.effectSlots[slotIndex].map(({ type }) => type)),
@@ -66,7 +66,7 @@ export function EffectsPanel({ style }: { style: StyleProp<ViewStyle> }) {
     };
 
     return (
-        <View role="region" aria-label="Effects" onLayout={onLayout} style={[tw`gap-0.5`, style]}>
+        <View role="region" aria-label="Effects" {...measureProps} style={[tw`gap-0.5`, style]}>
             <SlotTabs
                 selectedSlotIndex={slotIndex}
                 onSelect={(index) =>

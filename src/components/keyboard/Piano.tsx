@@ -27,7 +27,7 @@ interface PianoProps {
 export function Piano({ padIndex, lowestNote, isStacked, style }: PianoProps) {
     const { palette } = usePadIdentity(padIndex);
     const scale = useScene((scene) => scene.scaleLock);
-    const { width, height, onLayout } = useMeasuredSize();
+    const { width, height, measureProps } = useMeasuredSize();
     const { notesByHolder, holdNote, releaseAllNotes } = useHeldKeys(padIndex);
     const keys = layOutKeys(lowestNote, isStacked, scale);
     useComputerKeys(lowestNote, holdNote);
@@ -59,7 +59,7 @@ export function Piano({ padIndex, lowestNote, isStacked, style }: PianoProps) {
 
     return (
         <GestureDetector gesture={gesture}>
-            <View role="group" aria-label="Piano" onLayout={onLayout} style={style}>
+            <View role="group" aria-label="Piano" {...measureProps} style={style}>
                 {keys.map((key, index) => (
                     <PianoKey
                         key={index}

@@ -63,9 +63,9 @@ function MixerControls({ width, height }: { width: number; height: number }) {
 
 /** The pads' strips and the master, arranged for the room that `style` gives. */
 export function MixerPanel({ style }: { style: StyleProp<ViewStyle> }) {
-    const { width, height, onLayout } = useMeasuredSize();
+    const { width, height, measureProps } = useMeasuredSize();
     return (
-        <View role="region" aria-label="Mixer" onLayout={onLayout} style={style}>
+        <View role="region" aria-label="Mixer" {...measureProps} style={style}>
             {width > 0 && <MixerControls width={width} height={height} />}
         </View>
     );

@@ -13,29 +13,26 @@ const MIN_REGULAR_CELL_SIZE = 64;
 /** The 16 playable pads, filling their parent. */
 export function PadGrid({ style }: { style?: StyleProp<ViewStyle> }) {
     const { tw } = useTheme();
-    const { width, height, onLayout } = useMeasuredSize();
+    const { width, height, measureProps } = useMeasuredSize();
     const [cellWidth, cellHeight] = [width / PADS_PER_SIDE, height / PADS_PER_SIDE];
     const inset = Math.min(cellWidth, cellHeight) < MIN_REGULAR_CELL_SIZE ? 2 : 4;
 
     return (
-        <View
-            role="group"
-            aria-label="Pads"
-            onLayout={onLayout}
-            style={[tw`flex-1`, style, width === 0 && tw`opacity-0`]}>
-            {PAD_ROWS.map((padIndexes, rowIndex) => (
-                <View key={rowIndex} style={tw`flex-1 flex-row`}>
-                    {padIndexes.map((padIndex) => (
-                        <PadButton
-                            key={padIndex}
-                            padIndex={padIndex}
-                            inset={inset}
-                            width={Math.max(0, cellWidth - 2 * inset)}
-                            height={Math.max(0, cellHeight - 2 * inset)}
-                        />
-                    ))}
-                </View>
-            ))}
+        <View role="group" aria-label="Pads" {...measureProps} style={[tw`flex-1`, style]}>
+            {width > 0 &&
+                PAD_ROWS.map((padIndexes, rowIndex) => (
+                    <View key={rowIndex} style={tw`flex-1 flex-row`}>
+                        {padIndexes.map((padIndex) => (
+                            <PadButton
+                                key={padIndex}
+                                padIndex={padIndex}
+                                inset={inset}
+                                width={Math.max(0, cellWidth - 2 * inset)}
+                                height={Math.max(0, cellHeight - 2 * inset)}
+                            />
+                        ))}
+                    </View>
+                ))}
         </View>
     );
 }

@@ -71,7 +71,7 @@ export function PadSelector({ style, ...chipProps }: PadSelectorProps) {
     const { tw } = useTheme();
     const selectedIndex = useSelectedPadIndex();
     const swipeGestures = useSwipeGestures();
-    const { width, onLayout } = useMeasuredSize();
+    const { width, measureProps } = useMeasuredSize();
     const scrollViewRef = useRef<ScrollView>(null);
 
     useEffect(() => {
@@ -83,7 +83,7 @@ export function PadSelector({ style, ...chipProps }: PadSelectorProps) {
     }, [selectedIndex, width]);
 
     return (
-        <View onLayout={onLayout} style={[tw`h-11`, style]}>
+        <View {...measureProps} style={[tw`h-11`, style]}>
             <GestureDetector
                 gesture={Gesture.Native().blocksExternalGesture(...swipeGestures)}
                 touchAction="pan-x">

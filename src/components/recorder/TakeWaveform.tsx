@@ -43,14 +43,14 @@ interface TakeWaveformProps {
 /** The take's peaks as it grows. It follows the engine without a React render. */
 export function TakeWaveform({ color, barCount, hasTake, hasPlayhead }: TakeWaveformProps) {
     const { tw } = useTheme();
-    const { width, height, onLayout } = useMeasuredSize();
+    const { width, height, measureProps } = useMeasuredSize();
     const progress = getStatusSharedValue('takeProgress');
     const playheadStyle = useAnimatedStyle(() => ({
         transform: [{ translateX: progress.get() * width }],
     }));
 
     return (
-        <View aria-hidden onLayout={onLayout} style={tw`min-h-12 flex-1`}>
+        <View aria-hidden {...measureProps} style={tw`min-h-12 flex-1`}>
             {Array.from({ length: barCount - 1 }, (_, lineIndex) => (
                 <View
                     key={lineIndex}

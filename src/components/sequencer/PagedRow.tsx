@@ -66,7 +66,7 @@ export function PagedRow({
     style,
 }: PagedRowProps) {
     const { tw } = useTheme();
-    const { width, height, onLayout } = useMeasuredSize();
+    const { width, height, measureProps } = useMeasuredSize();
     const { pageCount, selectedPageIndex, visiblePageIndex, playheadIndex } =
         useVisiblePage(padIndex);
     const columnWidth = width / columnCount;
@@ -97,7 +97,7 @@ export function PagedRow({
 
     return (
         <GestureDetector gesture={gesture}>
-            <View onLayout={onLayout} style={style}>
+            <View {...measureProps} style={style}>
                 {Array.from({ length: pageCount }, (_, pageIndex) => (
                     <Page key={pageIndex} pageIndex={pageIndex} visiblePageIndex={visiblePageIndex}>
                         {(!isFirstRender || initialPageIndexes.includes(pageIndex)) &&

@@ -27,7 +27,7 @@ export function Fader({
     ...props
 }: FaderProps) {
     const { tw, colors } = useTheme();
-    const { width, height, onLayout } = useMeasuredSize();
+    const { width, height, measureProps } = useMeasuredSize();
     const isVertical = orientation === 'vertical';
     const travel = Math.max(1, (isVertical ? height : width) - THUMB_LENGTH);
     const { fraction, originFraction, valueText, gesture, adjustableProps } = useValueControl(
@@ -67,7 +67,7 @@ export function Fader({
                     </View>
                 )}
                 <View
-                    onLayout={onLayout}
+                    {...measureProps}
                     style={isVertical ? tw`flex-1 items-center` : tw`h-11 justify-center`}>
                     <View
                         style={[

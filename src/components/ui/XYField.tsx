@@ -12,6 +12,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { createAdjustableProps } from './adjustableProps';
 import { AppText } from './AppText';
 import { createLazySkiaComponent } from './createLazySkiaComponent';
+import { DotGrid } from './DotGrid';
 import { Icon } from './Icon';
 import { createResetGesture } from './resetGesture';
 import type { FieldCurve, FieldPoint } from './XYFieldCanvas';
@@ -44,7 +45,7 @@ interface XYFieldProps {
 /** Two values under one finger. Each axis is also a slider for screen readers and keyboards. */
 export function XYField({ label, axes, value, defaultValue, curve, onChange }: XYFieldProps) {
     const { tw, colors } = useTheme();
-    const { width, height, onLayout } = useMeasuredSize();
+    const { width, height, measureProps } = useMeasuredSize();
     const swipeGestures = useSwipeGestures();
     const { getGestureId, finishGesture } = useGestureId();
     const [isTouched, setIsTouched] = useState(false);
@@ -118,8 +119,9 @@ export function XYField({ label, axes, value, defaultValue, curve, onChange }: X
             <View
                 role="group"
                 aria-label={`${label} X/Y field`}
-                onLayout={onLayout}
+                {...measureProps}
                 style={tw`flex-1 overflow-hidden rounded-2xl bg-surface`}>
+                <DotGrid width={width} height={height} />
                 <XYFieldCanvas
                     width={width}
                     height={height}

@@ -1,5 +1,5 @@
 import { useTheme } from '@/hooks/useTheme';
-import { Canvas, Circle, LinearGradient, Path, Points } from '@shopify/react-native-skia';
+import { Canvas, Circle, LinearGradient, Path } from '@shopify/react-native-skia';
 import { View } from 'react-native';
 import { type SharedValue, useDerivedValue } from 'react-native-reanimated';
 import { pointerStyles } from './pointerStyles';
@@ -14,9 +14,8 @@ export interface FieldPoint {
 export type FieldCurve = (point: FieldPoint, position: number) => number;
 
 const CURVE_SEGMENT_COUNT = 160;
-/** In points, like the next constant. The curve stays below the axes' values. */
+/** In points. The curve stays below the axes' values. */
 const CURVE_TOP = 52;
-const GRID_SPACING = 24;
 
 interface XYFieldCanvasProps {
     width: number;
@@ -27,17 +26,9 @@ interface XYFieldCanvasProps {
     isTouched: boolean;
 }
 
-function listGridOffsets(length: number): number[] {
-    const cellCount = Math.max(1, Math.round(length / GRID_SPACING));
-    return Array.from({ length: cellCount - 1 }, (_, index) => ((index + 1) * length) / cellCount);
-}
-
 export default function XYFieldCanvas(props: XYFieldCanvasProps) {
     const { width, height, inset, point, curve, isTouched } = props;
     const { tw, colors } = useTheme();
-    const gridPoints = listGridOffsets(width).flatMap((x) =>
-        listGridOffsets(height).map((y) => ({ x, y })),
-    );
     const cursor = useDerivedValue(() => ({
         x: inset + point.get().x * (width - 2 * inset),
         y: height - inset - point.get().y * (height - 2 * inset),
@@ -60,7 +51,6 @@ export default function XYFieldCanvas(props: XYFieldCanvasProps) {
     return (
         <View aria-hidden style={[tw`absolute inset-0`, pointerStyles.none]}>
             <Canvas style={{ width, height }}>
-                <Points points={gridPoints} color={colors.line} strokeWidth={2} strokeCap="round" />
                 <Path path={curvePath} opacity={0.35}>
                     <LinearGradient
                         start={{ x: 0, y: CURVE_TOP }}
