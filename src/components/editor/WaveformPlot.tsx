@@ -15,6 +15,7 @@ import { useEditorStore } from '@/stores/editing/editorStore';
 import { useScene } from '@/stores/scenes/sceneStore';
 import type { Peaks } from '@engine/jobs/analysisJobs';
 import { NONE } from '@engine/protocol/fields';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { FrameAnchor, FrameSpan } from './FrameViews';
 import { listRulerTicks } from './rulerTicks';
@@ -30,6 +31,23 @@ interface WaveformPlotProps {
     overview: Peaks | null;
     palette: PadPalette;
 }
+
+interface RulerTickProps {
+    axis: FrameAxis;
+    frame: number;
+    label: string;
+}
+
+const RulerTick = memo(function RulerTick({ axis, frame, label }: RulerTickProps) {
+    const { tw } = useTheme();
+    return (
+        <FrameAnchor axis={axis} frame={frame} style={tw`justify-end border-l border-raised pl-1`}>
+            <AppText variant="caption" weight="regular" tone="secondary" isTabular isCompact>
+                {label}
+            </AppText>
+        </FrameAnchor>
+    );
+});
 
 /** The picture under the handles: the ruler, the selected slice and the wave. */
 export function WaveformPlot({ axis, height, sample, overview, palette }: WaveformPlotProps) {
@@ -62,20 +80,7 @@ export function WaveformPlot({ axis, height, sample, overview, palette }: Wavefo
                 />
             )}
             {listRulerTicks(sample, visibleRange).map(({ frame, label }, index) => (
-                <FrameAnchor
-                    key={index}
-                    axis={axis}
-                    frame={frame}
-                    style={tw`justify-end border-l border-raised pl-1`}>
-                    <AppText
-                        variant="caption"
-                        weight="regular"
-                        tone="secondary"
-                        isTabular
-                        isCompact>
-                        {label}
-                    </AppText>
-                </FrameAnchor>
+                <RulerTick key={index} axis={axis} frame={frame} label={label} />
             ))}
             <WaveformCanvas
                 axis={axis}

@@ -10,6 +10,7 @@ import { useScene } from '@/stores/scenes/sceneStore';
 import { router } from 'expo-router';
 import { useSyncExternalStore } from 'react';
 import { View } from 'react-native';
+import { useShallow } from 'zustand/react/shallow';
 
 interface ProblemProps {
     message: string;
@@ -40,7 +41,7 @@ export function AudioProblemBar() {
         engineHost.subscribeToDeviceState,
         () => engineHost.getDeviceState().output === 'failed',
     );
-    const errorsByHash = useSampleLoadStore((state) => state.errorsByHash);
+    const errorsByHash = useSampleLoadStore(useShallow((state) => state.errorsByHash));
     const padIndex = useScene(({ pads }) =>
         pads.findIndex(({ sample }) => sample !== null && sample.hash in errorsByHash),
     );

@@ -1,6 +1,12 @@
+import { router } from 'expo-router';
 import { useTabTrigger } from 'expo-router/ui';
 import { Gesture } from 'react-native-gesture-handler';
-import { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import {
+    useAnimatedStyle,
+    useDerivedValue,
+    useSharedValue,
+    withTiming,
+} from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { TABS } from './tabs';
 
@@ -12,15 +18,17 @@ const FOLLOW_RATIO = 0.35;
 /** A flick counts as the distance that it would cover in this time. */
 const FLICK_SECONDS = 0.1;
 
-export function useTabSwipe() {
-    const { getTrigger, switchTab } = useTabTrigger({ name: TABS[0].name });
-    const offset = useSharedValue(0);
+function showTab(tabIndex: number): void {
+    const tab = TABS[tabIndex];
+    if (tab) router.navigate(tab.href);
+}
 
-    const switchToAdjacentTab = (direction: number) => {
-        const focusedIndex = TABS.findIndex((tab) => getTrigger(tab.name)?.isFocused);
-        const adjacentTab = TABS[focusedIndex + direction];
-        if (adjacentTab) switchTab(adjacentTab.name, {});
-    };
+export function useTabSwipe() {
+    const { getTrigger } = useTabTrigger({ name: TABS[0].name });
+    const focusedIndex = TABS.findIndex((tab) => getTrigger(tab.name)?.isFocused);
+    // A shared value keeps the gesture's identity. A new gesture renders every control that blocks it.
+    const sharedFocusedIndex = useDerivedValue(() => focusedIndex);
+    const offset = useSharedValue(0);
 
     const swipeGesture = Gesture.Pan()
         .maxPointers(1)
@@ -30,7 +38,7 @@ export function useTabSwipe() {
         .onEnd(({ translationX, velocityX }, isSuccess) => {
             const distance = translationX + velocityX * FLICK_SECONDS;
             if (isSuccess && Math.abs(distance) > SWITCH_DISTANCE) {
-                scheduleOnRN(switchToAdjacentTab, -Math.sign(distance));
+                scheduleOnRN(showTab, sharedFocusedIndex.get() - Math.sign(distance));
             }
             offset.set(withTiming(0, { duration: 140 }));
         });

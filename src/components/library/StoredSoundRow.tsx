@@ -4,6 +4,7 @@ import { formatTempo } from '@/music/tempo/tempo';
 import { toggleSoundPreview } from '@/stores/library/previewStore';
 import { formatCount, formatDuration } from '@/utils/format';
 import { returnToTabs } from '@/utils/navigation';
+import { memo } from 'react';
 import { assignToSelectedPad } from './libraryActions';
 import { openSoundMenu } from './soundMenu';
 import { SoundRow } from './SoundRow';
@@ -18,7 +19,8 @@ function describeSound(sound: ListedSound): string {
     return `${sound.category ?? 'One-shot'} · ${formatDuration(getSoundSeconds(sound))}`;
 }
 
-export function StoredSoundRow({ sound }: { sound: ListedSound }) {
+// FlatList renders every mounted row again for each batch that it adds.
+export const StoredSoundRow = memo(function StoredSoundRow({ sound }: { sound: ListedSound }) {
     const hasPadPane = useHasPadPane();
     const assignSound = async () => {
         if ((await assignToSelectedPad(sound)) && !hasPadPane) returnToTabs();
@@ -35,4 +37,4 @@ export function StoredSoundRow({ sound }: { sound: ListedSound }) {
             }
         />
     );
-}
+});

@@ -5,6 +5,7 @@ import { getPadName, type Pad } from '@/music/pad';
 import { hasTrackSteps } from '@/music/sequencer/tracks';
 import { useSampleLoadStore } from '@/stores/playback/sampleLoadStore';
 import type { PadState } from '@engine/protocol/enums';
+import { useDeferredValue } from 'react';
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle, useReducedMotion } from 'react-native-reanimated';
 import { PadFace, type PadSize } from './PadFace';
@@ -49,8 +50,10 @@ export function LoadedPadFace({ padIndex, pad, state, width, height }: LoadedPad
         return { opacity: state === 'queued' ? 0.35 * pulse : 0.7 + 0.3 * pulse };
     });
 
-    // The grid is invisible until it is measured, and then renders every face again.
-    if (width === 0) return null;
+    // The first render has only the face that shows. The other follows in the background.
+    const isFirstRender = useDeferredValue(false, true);
+    const hasRestingFace = !isFirstRender || state !== 'playing';
+    const hasLitFace = !isFirstRender || state !== 'stopped';
 
     const palette = padColors[pad.color];
     const isPending = state === 'queued' || state === 'stopping';
@@ -64,11 +67,13 @@ export function LoadedPadFace({ padIndex, pad, state, width, height }: LoadedPad
     };
     return (
         <View style={[tw`flex-1`, { backgroundColor: palette.tint }]}>
-            <PadFace {...faceProps} color={palette.text} />
-            <Animated.View
-                style={[tw`absolute inset-0`, { backgroundColor: palette.lit }, litStyle]}>
-                <PadFace {...faceProps} color={palette.onLit} progress={progress} />
-            </Animated.View>
+            {hasRestingFace && <PadFace {...faceProps} color={palette.text} />}
+            {hasLitFace && (
+                <Animated.View
+                    style={[tw`absolute inset-0`, { backgroundColor: palette.lit }, litStyle]}>
+                    <PadFace {...faceProps} color={palette.onLit} progress={progress} />
+                </Animated.View>
+            )}
         </View>
     );
 }
