@@ -1,8 +1,6 @@
 import { test as baseTest, expect } from '@playwright/test';
 import { AppDriver } from './AppDriver';
 
-/** React's development build logs this for the SVG group inside the progress ring's library. */
-const SVG_LIBRARY_WARNING = /Invalid DOM property.*transform-origin/;
 /** Chromium logs these on a machine without a GPU. */
 const SOFTWARE_WEBGL_WARNING = /GL Driver Message|fallback to software WebGL/;
 
@@ -20,7 +18,7 @@ export const test = baseTest.extend<Fixtures>({
         page.on('pageerror', (error) => errors.push(error.stack ?? error.message));
         page.on('console', (message) => {
             const text = message.text();
-            if (SVG_LIBRARY_WARNING.test(text) || SOFTWARE_WEBGL_WARNING.test(text)) return;
+            if (SOFTWARE_WEBGL_WARNING.test(text)) return;
             // The libraries' development builds warn of their own deprecations.
             const isOptimised = !message.location().url.includes('dev=true');
             if (message.type() === 'error' || (message.type() === 'warning' && isOptimised)) {

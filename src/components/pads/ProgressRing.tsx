@@ -1,6 +1,6 @@
-import { CircularProgress } from 'react-native-circular-progress';
 import Animated, { type SharedValue, useAnimatedProps } from 'react-native-reanimated';
 import { Circle } from 'react-native-svg';
+import { RingTrack } from './RingTrack';
 
 const AnimatedCircle = Animated.createAnimatedComponent(Circle);
 /** Appended to a `#RRGGBB` colour. */
@@ -15,7 +15,7 @@ interface ProgressRingProps {
     progress: SharedValue<number>;
 }
 
-/** CircularProgress computes its own arc in render, so it draws only the track. */
+/** The arc moves on the UI thread, without a React render. */
 export function ProgressRing({ size, color, progress }: ProgressRingProps) {
     const strokeWidth = Math.max(2, Math.round(size / 12));
     const radius = (size - strokeWidth) / 2;
@@ -26,24 +26,17 @@ export function ProgressRing({ size, color, progress }: ProgressRingProps) {
     }));
 
     return (
-        <CircularProgress
-            size={size}
-            width={strokeWidth}
-            fill={0}
-            rotation={-90}
-            backgroundColor={color + TRACK_ALPHA}
-            renderCap={() => (
-                <AnimatedCircle
-                    cx={size / 2}
-                    cy={size / 2}
-                    r={radius}
-                    fill="none"
-                    stroke={color}
-                    strokeWidth={strokeWidth}
-                    strokeDasharray={[circumference, circumference]}
-                    animatedProps={arcProps}
-                />
-            )}
-        />
+        <RingTrack size={size} strokeWidth={strokeWidth} color={color + TRACK_ALPHA}>
+            <AnimatedCircle
+                cx={size / 2}
+                cy={size / 2}
+                r={radius}
+                fill="none"
+                stroke={color}
+                strokeWidth={strokeWidth}
+                strokeDasharray={[circumference, circumference]}
+                animatedProps={arcProps}
+            />
+        </RingTrack>
     );
 }
