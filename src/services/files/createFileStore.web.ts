@@ -53,20 +53,32 @@ async function moveFile(sourcePath: string, destinationPath: string): Promise<vo
 
 function startWriteWorker(): (request: WriteRequest) => Promise<void> {
     const worker = new Worker(new URL('./opfs/writeWorker', window.location.href));
-    const loadFailure = new Promise<WriteResponse>((resolve) => {
-        worker.onerror = () => resolve({ name: 'Error', message: 'The write worker failed' });
-    });
+    const pendingResolvers = new Set<(response: WriteResponse) => void>();
+    let workerFailure: WriteResponse = null;
+    worker.onerror = () => {
+        workerFailure = { name: 'Error', message: 'The write worker failed' };
+        for (const resolve of pendingResolvers) resolve(workerFailure);
+    };
+
+    async function sendRequest(request: WriteRequest): Promise<WriteResponse> {
+        if (workerFailure) return workerFailure;
+        const { port1, port2 } = new MessageChannel();
+        worker.postMessage(request, [port2]);
+        return new Promise((resolve) => {
+            pendingResolvers.add(resolve);
+            port1.onmessage = ({ data }) => {
+                pendingResolvers.delete(resolve);
+                port1.close();
+                resolve(data);
+            };
+        });
+    }
+
     let persistenceRequest: Promise<boolean> | undefined;
     return async (request) => {
         // Asks the browser not to evict the files. Firefox prompts, so it waits for a first write.
         persistenceRequest ??= navigator.storage.persist();
-        const { port1, port2 } = new MessageChannel();
-        const response = new Promise<WriteResponse>((resolve) => {
-            port1.onmessage = (event) => resolve(event.data);
-        });
-        worker.postMessage(request, [port2]);
-        const failure = await Promise.race([response, loadFailure]);
-        port1.close();
+        const failure = await sendRequest(request);
         if (failure) throwWriteError(new DOMException(failure.message, failure.name));
     };
 }
