@@ -1,6 +1,5 @@
 import { LOOP_TAKE_BARS } from '@/music/samples/takes';
 import { readPreference, writePreference } from '@/services/preferences';
-import { ENUMS } from '@engine/protocol/enums';
 import { RECORDER_CONSTANTS } from '@engine/protocol/recorder';
 import { z } from 'zod';
 import { create } from 'zustand';
@@ -18,7 +17,7 @@ const settingsSchema = z.object({
     metronomeMode: z.enum(['off', 'recording', 'always']).catch('recording'),
     isCountInEnabled: z.boolean().catch(true),
     dismissedHintCount: z.int().min(0).catch(0),
-    recordMode: z.enum(ENUMS.RecordMode).catch('free'),
+    recordMode: z.enum(['free', 'trigger', 'loopSync']).catch('free'),
     recordBars: z.literal(LOOP_TAKE_BARS).catch(2),
     /** Added to the round trip that the device reports. */
     latencyOffsetMs: z.number().min(-MAX_LATENCY_OFFSET_MS).max(MAX_LATENCY_OFFSET_MS).catch(0),

@@ -6,5 +6,6 @@ export * from '@/stores/recording/latencyCalibration';
 export * from '@/stores/recording/microphoneStore';
 export * from '@/stores/recording/recordingListStore';
 export * from '@/stores/recording/sessionStore';
+export * from '@/stores/recording/takePlacement';
 export * from '@/stores/recording/takeStore';
 export * from '@/stores/settingsStore';

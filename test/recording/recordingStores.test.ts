@@ -9,10 +9,12 @@ import { NODE_FILE_SYSTEM } from '@engine/node/nodeFileSystem';
 import { expect, it, jest } from '@jest/globals';
 import { setImmediate } from 'node:timers/promises';
 import { createDevice, launchApp } from '../scenes/testApp';
+import { createNodeFileStore } from '../support/nodeFileStore';
 import { createSine } from '../support/signals';
 import { createTestPatterns, createTestScene } from '../support/testScenes';
 
 const SAMPLE_RATE = 48_000;
+const TAKE_BYTES_PER_FRAME = 3;
 
 function createAudioSession() {
     const events = createListenerSet<AudioSessionEvent>();
@@ -51,6 +53,13 @@ async function launchRecorder(device = createDevice({ isOwned: true }), host = c
         renderSeconds: (seconds: number) =>
             host.render(seconds * SAMPLE_RATE, 128, createSine({ seconds })),
     };
+}
+
+async function waitForTakeBytes(rootDirectory: string, byteCount: number) {
+    const fileStore = createNodeFileStore(rootDirectory);
+    while (!(await fileStore.listFiles('takes')).some((file) => file.sizeBytes >= byteCount)) {
+        await setImmediate();
+    }
 }
 
 it('ends a session and a take at an interruption, and keeps both', async () => {
@@ -163,6 +172,37 @@ it("replaces a pad's steps with a loop take in one undo step", async () => {
     expect(pad.patterns[0].steps).toEqual([]);
     app.undoEdit();
     expect(app.getScene()).toBe(initialScene);
+});
+
+it('recovers the laps of a loop take that was open when the app was killed', async () => {
+    const device = createDevice({ isOwned: true });
+    const app = await launchRecorder(device);
+    app.updateSettings({ recordMode: 'loopSync', recordBars: 1 });
+    void app.recordTake();
+    // A bar of count-in, then three laps of one second.
+    app.renderSeconds(4);
+    await waitForTakeBytes(device.rootDirectory, 2.5 * SAMPLE_RATE * TAKE_BYTES_PER_FRAME);
+
+    const restartedApp = await launchRecorder(device);
+    await restartedApp.recoverTakes();
+
+    const [sound] = restartedApp.useLibraryStore.getState().sounds;
+    expect(sound.name).toBe('Recovered take 1');
+    expect(sound.frames).toBeGreaterThan(2 * SAMPLE_RATE);
+});
+
+it('leaves nothing to recover after a finished loop take', async () => {
+    const app = await launchRecorder();
+    app.updateSettings({ recordMode: 'loopSync', recordBars: 1 });
+    const take = app.recordTake();
+    app.renderSeconds(3);
+    app.finishTake();
+    app.renderSeconds(1);
+    await take;
+
+    await app.recoverTakes();
+
+    expect(app.useLibraryStore.getState().sounds).toMatchObject([{ name: 'Loop 1' }]);
 });
 
 it('sets the offset to the part of the measured round trip that the device does not report', async () => {

@@ -2,7 +2,7 @@
 import { findEmptyPadIndex } from '@/music/padEdits';
 import type { Sound } from '@/music/sample';
 import { sendCommands, subscribeToEngineEvent } from '@/services/audio/engine';
-import { createTakePath, type LoopTakeLength } from '@/services/recordings/takeFiles';
+import type { LoopTakeLength } from '@/services/recordings/takeFiles';
 import { getServices } from '@/services/services';
 import { assignSoundToPad } from '@/stores/editing/padAssignment';
 import { getSelectedPadIndex, selectPad } from '@/stores/editing/selectionStore';
@@ -14,10 +14,8 @@ import { setTempoLocked } from '@/stores/playback/transportStore';
 import { createOpenSceneCheck, getScene } from '@/stores/scenes/sceneStore';
 import { getSetting } from '@/stores/settingsStore';
 import { getErrorMessage } from '@/utils/errors';
-import { createStreamId, type RecordJobArguments, recordStream } from '@engine/jobs/recordingJobs';
-import { FILE_LIMITS } from '@engine/protocol/jobs';
-import { MAX_SAMPLE_SECONDS } from '@engine/protocol/limits';
 import { create } from 'zustand';
+import { captureLinearTake, captureLoopTake } from './takeCapture';
 import { addTakeToLibrary, handLoopToPad } from './takePlacement';
 
 interface TakeState {
@@ -54,37 +52,17 @@ function guardTake(isLoop: boolean): () => void {
     };
 }
 
-/** Never rejects, because a file whose writing failed still holds the audio up to there. */
-async function writeTake(
-    streamId: number,
-    loop: LoopTakeLength | null,
-    path: string,
-): Promise<void> {
-    const { engineHost, fileStore } = getServices();
-    const job: RecordJobArguments = loop
-        ? { type: 'recordLoop', streamId, ...loop }
-        : { type: 'recordTake', streamId };
-    try {
-        const { frames, hasGap } = await recordStream(engineHost, job, fileStore.resolveUri(path));
-        if (frames === MAX_SAMPLE_SECONDS * FILE_LIMITS.RECORDING_SAMPLE_RATE) {
-            showNotice(`The take reached the limit of ${MAX_SAMPLE_SECONDS / 60} minutes.`);
-        }
-        if (hasGap)
-            showNotice('Storage was too slow, so part of the take is missing.', { isError: true });
-    } catch (error) {
-        showNotice(`Recording stopped. ${getErrorMessage(error)}`, { isError: true });
-    }
-    finishTake();
-}
-
-async function keepTake(streamId: number, loop: LoopTakeLength | null, padIndex: number) {
+async function keepTake(loop: LoopTakeLength | null, padIndex: number) {
     const isSceneStillOpen = createOpenSceneCheck();
     let hasClockStopped = false;
     const unsubscribe = subscribeToEngineEvent('clockStopped', () => (hasClockStopped = true));
     try {
         const wasStartedInDemo = !getIsFullEdition();
-        const path = await createTakePath(wasStartedInDemo);
-        await writeTake(streamId, loop, path);
+        const path = await (loop
+            ? captureLoopTake({ ...loop, padIndex, isTemporary: wasStartedInDemo })
+            : captureLinearTake({ isTemporary: wasStartedInDemo }));
+        // A take also ends by itself, at its length limit or when storage fails.
+        finishTake();
         const namePrefix = loop ? 'Loop' : 'Take';
         const sound = await addTakeToLibrary({ path, namePrefix, loop, wasStartedInDemo });
         if (!sound) return;
@@ -103,20 +81,13 @@ async function keepTake(streamId: number, loop: LoopTakeLength | null, padIndex:
 export async function recordTake(): Promise<void> {
     if (useTakeStore.getState().phase !== 'idle') return;
     useTakeStore.setState({ phase: 'recording', lastTake: null });
-    const streamId = createStreamId();
     const padIndex = getSelectedPadIndex();
-    const mode = getSetting('recordMode');
     const bars = getSetting('recordBars');
-    const loop = mode === 'loopSync' ? { bars, bpm: getScene().bpm } : null;
+    const loop = getSetting('recordMode') === 'loopSync' ? { bars, bpm: getScene().bpm } : null;
 
     const releaseGuards = guardTake(loop !== null);
-    sendCommands(
-        { type: 'setLatencyOffset', offsetMs: getSetting('latencyOffsetMs') },
-        { type: 'startTake', streamId, mode, bars, padIndex },
-        ...(loop ? [{ type: 'play', hasCountIn: true } as const] : []),
-    );
     try {
-        await keepTake(streamId, loop, padIndex);
+        await keepTake(loop, padIndex);
     } catch (error) {
         showNotice(`The take could not be saved. ${getErrorMessage(error)}`, { isError: true });
     }
