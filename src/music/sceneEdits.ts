@@ -1,6 +1,6 @@
 /** The building blocks of edits. Each returns its input unchanged if nothing differs. */
 import type { Pad } from './pad';
-import type { Pattern } from './pattern';
+import { hasSteps, type Pattern } from './pattern';
 import type { Sample } from './sample';
 import type { Scene } from './scene';
 
@@ -33,15 +33,32 @@ export function updateSample(scene: Scene, padIndex: number, changes: Changes<Sa
     }));
 }
 
+function selectVariationInSections(scene: Scene, padIndex: number, variationIndex: number): Scene {
+    const sections = scene.sections.map((section) =>
+        applyChanges(section, {
+            variationIndexes: replaceItem(section.variationIndexes, padIndex, variationIndex),
+        }),
+    );
+    return { ...scene, sections };
+}
+
+/**
+ * A Loop pad without steps plays its sample in any variation. Its first steps go to every section,
+ * since the other variations are silent from then on.
+ */
 export function updatePattern(
     scene: Scene,
     padIndex: number,
     variationIndex: number,
     changes: Changes<Pattern>,
 ): Scene {
-    return updatePad(scene, padIndex, ({ patterns }) => ({
-        patterns: updateItem(patterns, variationIndex, changes),
-    }));
+    const pad = scene.pads[padIndex];
+    const patterns = updateItem(pad.patterns, variationIndex, changes);
+    const edited = updatePad(scene, padIndex, { patterns });
+    const hasFirstSteps = !pad.patterns.some(hasSteps) && patterns.some(hasSteps);
+    return pad.playMode === 'loop' && hasFirstSteps
+        ? selectVariationInSections(edited, padIndex, variationIndex)
+        : edited;
 }
 
 /** Empties the pads that hold this audio file. Their steps and levels stay. */

@@ -1,5 +1,7 @@
 import { type Scene, sceneSchema } from '@/music/scene';
-import { updatePad } from '@/music/sceneEdits';
+import { updatePad, updateSample } from '@/music/sceneEdits';
+import { updateTrackStep } from '@/music/sequencer/tracks';
+import { sendSlicesToPattern } from '@/music/slicer/slicePattern';
 import { listPlayingPads, listSectionPads, listSongPads } from '@/music/song/bounce';
 import {
     addSection,
@@ -8,8 +10,9 @@ import {
     deleteSection,
     moveSongEntry,
     switchPadInSection,
+    updateSection,
 } from '@/music/song/song';
-import { expect, test } from '@jest/globals';
+import { describe, expect, test } from '@jest/globals';
 import { createSine } from '../support/signals';
 import { createTestPatterns, createTestSample, createTestScene } from '../support/testScenes';
 
@@ -91,4 +94,26 @@ test('the song plays the pads of the sections that it uses', () => {
     const scene = switchPadInSection(createSongScene(2, [0]), 1, 0, true);
     expect(listSongPads(scene)).toEqual([1, 2]);
     expect(listSongPads(appendSongEntry(scene, 1))).toEqual([0, 1, 2]);
+});
+
+describe('in a section that plays variation C', () => {
+    const variationIndexes = SCENE.pads.map(() => 2);
+    const scene = updateSection(createSongScene(1), 0, { variationIndexes });
+    const addStep = (edited: Scene, padIndex: number, variationIndex: number) =>
+        updateTrackStep(edited, { padIndex, variationIndex, stepIndex: 0 }, { on: true });
+
+    test('a loop that is chopped to a pattern plays that pattern', () => {
+        const slices = [{ id: 0, startFrame: 0, endFrame: sample.frames }];
+        const chopped = sendSlicesToPattern(updateSample(scene, 1, { slices }), 1);
+        expect(chopped.sections[0].variationIndexes.slice(0, 3)).toEqual([2, 0, 2]);
+    });
+
+    test("a Loop pad stays with its first steps' variation when it gets another", () => {
+        const edited = addStep(addStep(scene, 1, 1), 1, 3);
+        expect(edited.sections[0].variationIndexes[1]).toBe(1);
+    });
+
+    test('a One Shot pad keeps variation C when it gets its first steps', () => {
+        expect(addStep(scene, 5, 0).sections).toBe(scene.sections);
+    });
 });

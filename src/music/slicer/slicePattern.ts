@@ -16,7 +16,7 @@ import {
     setSampleKind,
 } from '@/music/samples/loops';
 import { DEFAULT_BPM, type Scene } from '@/music/scene';
-import { replaceItem, updatePad } from '@/music/sceneEdits';
+import { updatePad, updatePattern } from '@/music/sceneEdits';
 import { areDeepEqual } from '@/utils/equality';
 import { MAX_LOOP_BARS, MAX_STEP_COUNT, MAX_VELOCITY } from '@engine/protocol/limits';
 import { removeMarker } from './slices';
@@ -133,11 +133,10 @@ function syncToTempo(sample: Sample, sceneBpm: number): Sample {
 
 /** Replaces the pad's selected variation. Each step's nudge is its slice's offset from the grid. */
 export function sendSlicesToPattern(scene: Scene, padIndex: number): Scene {
-    return updatePad(scene, padIndex, (pad) => {
-        if (!pad.sample?.slices.length || isTooLongForPattern(pad.sample, scene.bpm)) return pad;
-        const sample = mergeCrowdedSlices(syncToTempo(pad.sample, scene.bpm));
-        const { patterns } = applySampleEdit(pad, sample);
-        const pattern = createReplayPattern(sample);
-        return { sample, patterns: replaceItem(patterns, pad.variationIndex, pattern) };
-    });
+    const pad = scene.pads[padIndex];
+    if (!pad.sample?.slices.length || isTooLongForPattern(pad.sample, scene.bpm)) return scene;
+    const sample = mergeCrowdedSlices(syncToTempo(pad.sample, scene.bpm));
+    const { patterns } = applySampleEdit(pad, sample);
+    const edited = updatePad(scene, padIndex, { sample, patterns });
+    return updatePattern(edited, padIndex, pad.variationIndex, createReplayPattern(sample));
 }
