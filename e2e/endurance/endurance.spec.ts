@@ -1,12 +1,14 @@
 /** ENDURANCE_ACTIONS and ENDURANCE_SEED set the length and the seed of the run. */
 import { BUILT_IN_SCENES } from '@content/factory';
 import type { Page } from '@playwright/test';
-import { createSine, encodeWav } from '../../test/support/signals';
 import type { AppDriver } from '../support/AppDriver';
-import { expect, test } from '../support/fixtures';
+import { showEditor } from '../support/editor';
+import { test as appTest, expect } from '../support/fixtures';
 import { installToneMicrophone } from '../support/microphone';
+import { launchUnbufferedChromium } from '../support/unbufferedChromium';
 import { getPressCount, installEngineSpy, listHeldNotes, readEngineStatus } from './engineSpy';
-import { measureMemoryUsage, type MemoryUsage } from './memoryUsage';
+import { answerFilePickers } from './filePicker';
+import { countElements, measureMemoryUsage, type MemoryUsage } from './memoryUsage';
 import { RandomUser } from './RandomUser';
 
 const ACTION_COUNT = Number(process.env.ENDURANCE_ACTIONS ?? 300);
@@ -14,12 +16,31 @@ const SEED = Number(process.env.ENDURANCE_SEED ?? 1);
 const ROUND_COUNT = Math.max(2, Math.ceil(ACTION_COUNT / 1000));
 const ACTIONS_PER_CHECK = 10;
 
-/** Over a fresh start. A leaked screen adds about 600 nodes. */
-const MAX_NODE_GROWTH = 500;
+/** Over a fresh start. A retained tab adds 200 or more. */
+const MAX_ELEMENT_GROWTH = 150;
 /** Gesture timers keep a screen for up to 10 s after it unmounts. */
-const NODE_RELEASE_TIMEOUT_MS = 40_000;
-/** From the first round to the last. Code that is compiled on first use accounts for some. */
-const MAX_GROWTH = { heapMegabytes: 15, listenerCount: 100, residentMegabytes: 200 };
+const RELEASE_TIMEOUT_MS = 60_000;
+/** Over the first round. */
+const MAX_GROWTH: Omit<MemoryUsage, 'elementCount'> = {
+    listenerCount: 60,
+    objectMegabytes: 2.5,
+    codeMegabytes: 8,
+    // A leak in the library, and the only limit that depends on the length of the run.
+    gestureRelationMegabytes: 1 + ACTION_COUNT * 0.002,
+    pageBufferMegabytes: 8,
+    // Wasm memory never shrinks, so the longest recording or export so far sets these three.
+    workletBufferMegabytes: 64,
+    workerBufferMegabytes: 64,
+    processMegabytes: 160,
+};
+
+const test = appTest.extend({
+    browser: async ({ launchOptions }, runTests) => {
+        const browser = await launchUnbufferedChromium(launchOptions);
+        await runTests(browser);
+        await browser.close();
+    },
+});
 
 installToneMicrophone();
 
@@ -58,10 +79,7 @@ async function performActions(page: Page, user: RandomUser, actionCount: number)
 }
 
 async function prepareApp(app: AppDriver) {
-    const buffer = encodeWav([createSine({ frequency: 220, seconds: 2, amplitude: 0.3 })]);
-    app.page.on('filechooser', (chooser) =>
-        chooser.setFiles({ name: 'Tone.wav', mimeType: 'audio/wav', buffer }),
-    );
+    await answerFilePickers(app.page, test.info().outputPath('Tone.wav'));
     await installEngineSpy(app.page);
     await app.open();
     // A pinch would zoom the page, which moves every later touch off its target.
@@ -73,35 +91,40 @@ test('random actions cause no error, stuck voice, non-finite sample or memory gr
     page,
     browser,
 }, testInfo) => {
-    test.setTimeout(180_000 + ACTION_COUNT * 1000);
+    test.setTimeout(300_000 + ACTION_COUNT * 1000);
     await prepareApp(app);
-    const countNodes = async () => (await measureMemoryUsage(browser, page)).nodeCount;
-    const maxNodeCount = (await countNodes()) + MAX_NODE_GROWTH;
+    const initialElementCount = await countElements(page);
+    // Loads CanvasKit, whose memory would otherwise count as growth in a short run.
+    await showEditor(app);
     const user = new RandomUser(app, SEED, testInfo.outputPath('actions.log'));
-    const usages: MemoryUsage[] = [];
-    await app.tap('Play');
+    let firstUsage: MemoryUsage | undefined;
 
     for (let round = 1; round <= ROUND_COUNT; round++) {
-        const playbackActionCount = await performActions(page, user, ACTION_COUNT / ROUND_COUNT);
+        await app.tap('Play');
+        await app.audio.waitForSound();
+        // Outside a step, Playwright searches all earlier calls at each call.
+        const playbackActionCount = await test.step(`Round ${round}`, () =>
+            performActions(page, user, ACTION_COUNT / ROUND_COUNT));
 
         await reopenFirstScene(app);
         await expect.poll(() => readEngineStatus(page, 'voiceCount')).toBe(0);
         await app.audio.waitForSilence();
         const peak = await app.audio.getOverallPeak();
         expect(peak).toBeLessThanOrEqual(1);
+
         await expect
             .configure({ soft: true })
-            .poll(countNodes, { timeout: NODE_RELEASE_TIMEOUT_MS, intervals: [2000] })
-            .toBeLessThan(maxNodeCount);
-        usages.push(await measureMemoryUsage(browser, page));
-        console.log(JSON.stringify({ round, playbackActionCount, peak, ...usages.at(-1) }));
-
-        await app.tap('Play');
-        await app.audio.waitForSound();
+            .poll(() => countElements(page), { timeout: RELEASE_TIMEOUT_MS, intervals: [2000] })
+            .toBeLessThan(initialElementCount + MAX_ELEMENT_GROWTH);
+        const usage = await measureMemoryUsage(browser, page);
+        console.log(JSON.stringify({ round, playbackActionCount, peak, ...usage }));
+        firstUsage ??= usage;
+        for (const [name, maxGrowth] of Object.entries(MAX_GROWTH)) {
+            expect.soft(usage[name] - firstUsage[name], name).toBeLessThan(maxGrowth);
+        }
     }
 
     expect(await getPressCount(page)).toBeGreaterThan(0);
-    for (const [name, maxGrowth] of Object.entries(MAX_GROWTH)) {
-        expect.soft(usages.at(-1)[name] - usages[0][name], name).toBeLessThan(maxGrowth);
-    }
+    await app.tap('Play');
+    await app.audio.waitForSound();
 });

@@ -1,29 +1,61 @@
+import type { AppDriver } from '../support/AppDriver';
 import { expect, test } from '../support/fixtures';
 import { getSlider } from '../support/mixing';
 import { tapSteps } from '../support/sequencer';
 import { locatePoint } from '../support/Touchscreen';
-import { measureMemoryUsage } from './memoryUsage';
+import { countElements } from './memoryUsage';
 
-test('a tab is freed after a control, and then the tab, unmounted under a finger', async ({
-    app,
-    page,
-    browser,
-}) => {
-    const countNodes = async () => (await measureMemoryUsage(browser, page)).nodeCount;
-    await app.open();
-    const initialNodeCount = await countNodes();
+/** A retained Sequencer tab has several hundred. */
+const MAX_ELEMENT_GROWTH = 50;
+
+/** Drags a step's velocity bar, and turns the step off with a second finger. */
+async function removeBarUnderFinger(app: AppDriver) {
     await app.tap('Sequencer');
     await tapSteps(app, 1);
     const velocityBar = getSlider(app, 'Velocity of step 1');
     const origin = await locatePoint(velocityBar);
-
     await app.touch.press(origin);
     await app.touch.move({ ...origin, y: origin.y + 10 });
     await tapSteps(app, 1);
     await expect(velocityBar).toBeHidden();
+}
+
+async function showPads(app: AppDriver) {
     await app.tap('Pads');
     await app.expectPadState(1, 'stopped');
+}
+
+async function expectElementsFreed({ page }: AppDriver, initialElementCount: number) {
+    await expect
+        .poll(() => countElements(page), { timeout: 60_000 })
+        .toBeLessThan(initialElementCount + MAX_ELEMENT_GROWTH);
+}
+
+test('a tab is freed after a control, and then the tab, unmounted under a finger', async ({
+    app,
+    page,
+}) => {
+    await app.open();
+    const initialElementCount = await countElements(page);
+
+    await removeBarUnderFinger(app);
+    await showPads(app);
     await app.touch.release();
 
-    await expect.poll(countNodes, { timeout: 30_000 }).toBeLessThan(initialNodeCount + 50);
+    await expectElementsFreed(app, initialElementCount);
+});
+
+test('a tab is freed after a control unmounted under a finger that lifted elsewhere', async ({
+    app,
+    page,
+}) => {
+    await app.open();
+    const initialElementCount = await countElements(page);
+
+    await removeBarUnderFinger(app);
+    await app.touch.move({ x: 1, y: 1 }, { stepCount: 1 });
+    await app.touch.release();
+    await showPads(app);
+
+    await expectElementsFreed(app, initialElementCount);
 });
