@@ -17,8 +17,9 @@ import {
     SECOND,
 } from '../engine/fixtures';
 import { findOnsetFrames, measureFrequency, measurePeak } from '../support/analysis';
-import { PLAY, pressPad, renderTimeline } from '../support/scenePlayer';
-import { createTestScene } from '../support/testScenes';
+import { createScenePlayer, PLAY, pressPad, renderTimeline } from '../support/scenePlayer';
+import { createSine } from '../support/signals';
+import { createTestSample, createTestScene } from '../support/testScenes';
 import { createSampleEdit, getSample } from './editorFixtures';
 import { createToneHits, listHeardHits } from './toneHits';
 
@@ -96,6 +97,18 @@ describe('sending slices to a pattern', () => {
             0,
         );
         expect(getSample(scene)).toMatchObject({ kind: 'loop', bars: 2, sourceBpm: 120 });
+    });
+
+    test('keeps the pitch of a one-shot that it stretches to two bars', async () => {
+        const sample = sliceEqually(
+            createTestSample(createSine({ frequency: 440, seconds: 2.9 })),
+            4,
+        );
+        const player = await createScenePlayer(
+            sendSlicesToPattern(createTestScene([{ sample }]), 0),
+        );
+        player.apply(PLAY);
+        expect(measureFrequency(player.host.render(SECOND / 2).left)).toBeCloseTo(440, -1);
     });
 
     test('does not stretch a short one-shot', () => {

@@ -1,13 +1,11 @@
 import { Row } from '@/components/ui/Row';
 import { Stepper } from '@/components/ui/Stepper';
 import { useTheme } from '@/hooks/useTheme';
-import { getPitchShiftSemitones } from '@/music/samples/loops';
+import { getPitchShiftSemitones, INAUDIBLE_SEMITONES } from '@/music/samples/loops';
 import { formatTempo } from '@/music/tempo/tempo';
 import { useScene } from '@/stores/scenes/sceneStore';
 import { formatSigned } from '@/utils/format';
 import { MAX_LOOP_BARS } from '@engine/protocol/limits';
-
-const INAUDIBLE_SEMITONES = 0.05;
 
 interface BarsRowProps {
     bars: number;

@@ -3,11 +3,10 @@ import { SectionHeader } from '@/components/ui/SectionHeader';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { useTheme } from '@/hooks/useTheme';
 import type { Pad } from '@/music/pad';
-import { setPlayMode } from '@/music/padEdits';
 import { updatePad } from '@/music/sceneEdits';
-import { editScene, getScene } from '@/stores/scenes/sceneStore';
+import { editScene } from '@/stores/scenes/sceneStore';
 import type { PlayMode } from '@engine/protocol/enums';
-import { confirmLoopTrim } from './confirmLoopTrim';
+import { changePlayMode } from './changePlayMode';
 import { createOptions, PLAY_MODE_LABELS, START_MODE_LABELS } from './padLabels';
 
 const PLAY_MODE_HINTS: Record<PlayMode, string> = {
@@ -18,14 +17,6 @@ const PLAY_MODE_HINTS: Record<PlayMode, string> = {
 
 export function PadModeSettings({ padIndex, pad }: { padIndex: number; pad: Pad }) {
     const { tw } = useTheme();
-
-    const changePlayMode = async (playMode: PlayMode) => {
-        const changedSample = setPlayMode(getScene(), padIndex, playMode).pads[padIndex].sample;
-        if (await confirmLoopTrim(pad.sample, changedSample)) {
-            editScene((scene) => setPlayMode(scene, padIndex, playMode));
-        }
-    };
-
     return (
         <>
             <SectionHeader title="Play mode" />
@@ -33,7 +24,7 @@ export function PadModeSettings({ padIndex, pad }: { padIndex: number; pad: Pad 
                 label="Play mode"
                 options={createOptions(PLAY_MODE_LABELS)}
                 value={pad.playMode}
-                onChange={(playMode) => void changePlayMode(playMode)}
+                onChange={(playMode) => void changePlayMode(padIndex, playMode)}
                 style={tw`mx-5`}
             />
             <AppText variant="detail" tone="secondary" style={tw`px-5 pt-2`}>

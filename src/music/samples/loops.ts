@@ -13,6 +13,7 @@ export const BAR_TOLERANCE = 0.01;
 const MIN_LOOP_BARS = Math.SQRT1_2;
 /** Shorter audio is a click or a single cycle, which no rate can stretch to a bar. */
 export const MIN_LOOP_SECONDS = 0.05;
+export const INAUDIBLE_SEMITONES = 0.05;
 
 export type LoopTiming = Pick<Sound, 'kind' | 'bars' | 'sourceBpm'>;
 

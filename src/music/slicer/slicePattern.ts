@@ -11,7 +11,9 @@ import type { Sample, Slice } from '@/music/sample';
 import {
     countBars,
     exceedsLoopLimit,
+    getPitchShiftSemitones,
     getSelectionSeconds,
+    INAUDIBLE_SEMITONES,
     isAtLeastOneBar,
     setSampleKind,
 } from '@/music/samples/loops';
@@ -122,13 +124,17 @@ export function isTooLongForPattern(sample: Sample, sceneBpm: number): boolean {
     return exceedsLoopLimit(countBars(getSelectionSeconds(sample), sample.sourceBpm ?? sceneBpm));
 }
 
-/** Steps follow the tempo, so slices must too. Less than about a bar is not stretched to one. */
+/**
+ * Steps follow the tempo, so slices must too. Less than about a bar is not stretched to one, and a
+ * one-shot that is stretched to whole bars keeps its pitch.
+ */
 function syncToTempo(sample: Sample, sceneBpm: number): Sample {
     const sourceBpm = sample.sourceBpm ?? sceneBpm;
     const synced = { ...sample, sourceBpm };
-    return isAtLeastOneBar(getSelectionSeconds(sample), sourceBpm)
-        ? setSampleKind(synced, 'loop', sceneBpm)
-        : synced;
+    if (!isAtLeastOneBar(getSelectionSeconds(sample), sourceBpm)) return synced;
+    const loop = setSampleKind(synced, 'loop', sceneBpm);
+    const semitones = getPitchShiftSemitones(loop.sourceBpm ?? sourceBpm, sourceBpm);
+    return Math.abs(semitones) < INAUDIBLE_SEMITONES ? loop : { ...loop, keepPitch: true };
 }
 
 /** Replaces the pad's selected variation. Each step's nudge is its slice's offset from the grid. */
