@@ -37,6 +37,19 @@ export function assignSound(scene: Scene, padIndex: number, sound: Sound): Scene
     }));
 }
 
+/** Resets whatever would keep the pad from playing the loop as it was recorded. */
+export function assignPlainLoop(scene: Scene, padIndex: number, sound: Sound): Scene {
+    const { patterns, pan, chokeGroup, keyboardMode } = createEmptyPad(padIndex);
+    return updatePad(assignSound(scene, padIndex, sound), padIndex, {
+        playMode: 'loop',
+        startMode: 'nextBar',
+        patterns,
+        pan,
+        chokeGroup,
+        keyboardMode,
+    });
+}
+
 export function findEmptyPadIndex(scene: Scene): number | null {
     const padIndex = scene.pads.findIndex((pad) => pad.sample === null);
     return padIndex < 0 ? null : padIndex;

@@ -1,7 +1,9 @@
 import { TRIM_LOOP_LABEL } from '@/components/pads/confirmLoopTrim';
+import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Sheet } from '@/components/ui/Sheet';
+import { usePadIdentity } from '@/hooks/usePadIdentity';
 import { useTheme } from '@/hooks/useTheme';
 import type { Sound } from '@/music/sample';
 import { needsTrim } from '@/music/samples/importDraft';
@@ -38,6 +40,7 @@ function ImportActions() {
     const { tw } = useTheme();
     const items = useImportStore((state) => state.items);
     const padIndex = useSelectedPadIndex();
+    const selectedPad = usePadIdentity(padIndex);
     const hasEmptyPad = useScene((scene) => scene.pads.some((pad) => pad.sample === null));
     const readyItems = listReadyItems(items);
     const isReading = items.some((item) => item.state === 'reading');
@@ -55,6 +58,18 @@ function ImportActions() {
     const hasLongLoop = readyItems.some(({ draft }) => needsTrim(draft));
     return (
         <>
+            {readyItems.length === 1 && (hasLongLoop || !selectedPad.isEmpty) && (
+                <AppText
+                    variant="detail"
+                    tone="secondary"
+                    numberOfLines={1}
+                    isCompact
+                    style={tw`text-center`}>
+                    {selectedPad.isEmpty
+                        ? `It goes on pad ${padIndex + 1}`
+                        : `On pad ${padIndex + 1}, it replaces ${selectedPad.name}`}
+                </AppText>
+            )}
             {readyItems.length === 1 ? (
                 <Button
                     size="large"

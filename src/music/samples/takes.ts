@@ -1,9 +1,3 @@
-import { createEmptyPad } from '@/music/pad';
-import { assignSound } from '@/music/padEdits';
-import type { Sound } from '@/music/sample';
-import type { Scene } from '@/music/scene';
-import { updatePad } from '@/music/sceneEdits';
-
 export const LOOP_TAKE_BARS = [1, 2, 4, 8] as const;
 
 /** "Take 3", if "Take 2" has the highest number among `existingNames`. */
@@ -15,17 +9,4 @@ export function createNumberedName(prefix: string, existingNames: string[]): str
         0,
     );
     return `${prefix} ${highestNumber + 1}`;
-}
-
-/** Resets whatever would keep the pad from playing the take as the looper did. */
-export function assignLoopTake(scene: Scene, padIndex: number, sound: Sound): Scene {
-    const { patterns, pan, chokeGroup, keyboardMode } = createEmptyPad(padIndex);
-    return updatePad(assignSound(scene, padIndex, sound), padIndex, {
-        playMode: 'loop',
-        startMode: 'nextBar',
-        patterns,
-        pan,
-        chokeGroup,
-        keyboardMode,
-    });
 }

@@ -1,6 +1,6 @@
 /** Puts finished microphone takes in the library and on pads. */
+import { assignPlainLoop } from '@/music/padEdits';
 import type { Sound } from '@/music/sample';
-import { assignLoopTake } from '@/music/samples/takes';
 import { adoptAudioFile } from '@/services/audio-files/audioFiles';
 import { readStatusValue, sendCommands } from '@/services/audio/engine';
 import { acquireSample } from '@/services/audio/sampleSlots';
@@ -59,7 +59,7 @@ export async function handLoopToPad(
 ): Promise<boolean> {
     const lease = acquireSample(sound.hash);
     await lease.loadError;
-    const isAssigned = await editWithinLimit((scene) => assignLoopTake(scene, padIndex, sound));
+    const isAssigned = await editWithinLimit((scene) => assignPlainLoop(scene, padIndex, sound));
     lease.release();
     if (!isAssigned) return false;
 
