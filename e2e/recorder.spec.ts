@@ -98,6 +98,20 @@ test('a Trigger take is two taps from an empty pad, and plays on it at once', as
     expect(measurePeak(left)).toBeGreaterThan(0.2);
 });
 
+test('Record silences the take that Listen plays', async ({ app }) => {
+    await app.page.goto('/recorder?pad=12');
+    await app.audio.record(5, () => startRecording(app));
+    await app.tap('Stop recording');
+    await expectStatus(app, 'Take 1 is on pad 13');
+    await app.waitForSounds();
+    await app.tapInOrder('Listen', 'Record');
+    await expectStatus(app, 'Recording');
+
+    const { left } = await app.audio.record(0.6);
+
+    expect(measurePeak(left.subarray(left.length / 2))).toBeLessThan(0.01);
+});
+
 test('leaving the Recorder releases the microphone', async ({ app, page }) => {
     const countLiveTracks = () =>
         page.evaluate(() => microphoneTracks.filter((track) => track.readyState === 'live').length);

@@ -10,6 +10,7 @@ import { setIsRecordingLoop } from '@/stores/editing/stepRecordingStore';
 import { getIsFullEdition } from '@/stores/editions/editionStore';
 import { showNotice } from '@/stores/overlays/noticeStore';
 import { registerActiveRecording } from '@/stores/playback/audioLifecycle';
+import { stopAudition } from '@/stores/playback/audition';
 import { setTempoLocked } from '@/stores/playback/transportStore';
 import { createOpenSceneCheck, getScene } from '@/stores/scenes/sceneStore';
 import { getSetting } from '@/stores/settingsStore';
@@ -85,6 +86,8 @@ export async function recordTake(): Promise<void> {
     const bars = getSetting('recordBars');
     const loop = getSetting('recordMode') === 'loopSync' ? { bars, bpm: getScene().bpm } : null;
 
+    // The microphone would pick up the last take.
+    stopAudition();
     const releaseGuards = guardTake(loop !== null);
     try {
         await keepTake(loop, padIndex);
