@@ -68,3 +68,9 @@ export function createEmptyPad(padIndex: number): Pad {
 export function getPadName(pad: Pad): string {
     return pad.name || pad.sample?.name || 'Empty';
 }
+
+/** Whether the pad is muted, or another pad's solo shuts it out. */
+export function isPadSilenced(pads: Pad[], padIndex: number): boolean {
+    const { mute, solo } = pads[padIndex];
+    return mute || (!solo && pads.some((pad) => pad.solo));
+}

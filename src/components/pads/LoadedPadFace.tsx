@@ -19,18 +19,26 @@ interface LoadedPadFaceProps extends PadSize {
     padIndex: number;
     pad: Pad;
     state: PadState;
+    isSilenced: boolean;
 }
 
-function chooseBadge(pad: Pad, hasLoadFailed: boolean): IconName | null {
+function chooseBadge(pad: Pad, isSilenced: boolean, hasLoadFailed: boolean): IconName | null {
     if (hasLoadFailed) return 'alert-circle';
-    if (pad.mute) return 'volume-mute';
+    if (isSilenced) return 'volume-mute';
     if (pad.solo) return 'headset';
     return hasTrackSteps(pad) ? 'ellipsis-horizontal' : null;
 }
 
 /** A lit copy of the face fades in over the resting one, so playing animates only an opacity. */
-export function LoadedPadFace({ padIndex, pad, state, width, height }: LoadedPadFaceProps) {
-    const { tw, padColors } = useTheme();
+export function LoadedPadFace({
+    padIndex,
+    pad,
+    state,
+    isSilenced,
+    width,
+    height,
+}: LoadedPadFaceProps) {
+    const { tw, colors, padColors } = useTheme();
     const isMotionReduced = useReducedMotion();
     const hasLoadFailed = useSampleLoadStore(
         ({ errorsByHash }) => pad.sample !== null && pad.sample.hash in errorsByHash,
@@ -55,7 +63,9 @@ export function LoadedPadFace({ padIndex, pad, state, width, height }: LoadedPad
     const hasRestingFace = !isFirstRender || state !== 'playing';
     const hasLitFace = !isFirstRender || state !== 'stopped';
 
-    const palette = padColors[pad.color];
+    const palette = isSilenced
+        ? { tint: colors.surface, text: colors.secondary, lit: colors.line, onLit: colors.primary }
+        : padColors[pad.color];
     const isPending = state === 'queued' || state === 'stopping';
     const faceProps = {
         width,
@@ -63,7 +73,7 @@ export function LoadedPadFace({ padIndex, pad, state, width, height }: LoadedPad
         padNumber: padIndex + 1,
         name: getPadName(pad),
         glyph: isPending ? state : pad.playMode,
-        badge: chooseBadge(pad, hasLoadFailed),
+        badge: chooseBadge(pad, isSilenced, hasLoadFailed),
     };
     return (
         <View style={[tw`flex-1`, { backgroundColor: palette.tint }]}>

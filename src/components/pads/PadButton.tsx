@@ -3,7 +3,7 @@ import { Icon } from '@/components/ui/Icon';
 import { pointerStyles } from '@/components/ui/pointerStyles';
 import { useStatusState } from '@/hooks/useEngineStatus';
 import { useTheme } from '@/hooks/useTheme';
-import { getPadName } from '@/music/pad';
+import { getPadName, isPadSilenced } from '@/music/pad';
 import { useIsEditingPads } from '@/stores/editing/padEditModeStore';
 import { useIsPadSelected } from '@/stores/editing/selectionStore';
 import { useScene } from '@/stores/scenes/sceneStore';
@@ -27,6 +27,7 @@ interface PadButtonProps extends PadSize {
 export function PadButton({ padIndex, inset, width, height }: PadButtonProps) {
     const { tw, colors, padColors } = useTheme();
     const pad = useScene((scene) => scene.pads[padIndex]);
+    const isSilenced = useScene(({ pads }) => isPadSilenced(pads, padIndex));
     const isSelected = useIsPadSelected(padIndex);
     const isEditing = useIsEditingPads();
     const state = ENUMS.PadState[useStatusState('padState', padIndex)];
@@ -53,6 +54,7 @@ export function PadButton({ padIndex, inset, width, height }: PadButtonProps) {
                 accessible
                 role="button"
                 aria-label={label}
+                accessibilityHint={isSilenced ? 'Muted' : undefined}
                 {...createActivationProps(() => activatePad(padIndex))}
                 accessibilityActions={[{ name: 'openSettings', label: 'Pad settings' }]}
                 onAccessibilityAction={() => openPadSettings(padIndex)}
@@ -61,7 +63,7 @@ export function PadButton({ padIndex, inset, width, height }: PadButtonProps) {
                     aria-hidden
                     style={[tw`flex-1 overflow-hidden`, { borderRadius }, pointerStyles.none]}>
                     {pad.sample ? (
-                        <LoadedPadFace {...{ padIndex, pad, state, width, height }} />
+                        <LoadedPadFace {...{ padIndex, pad, state, isSilenced, width, height }} />
                     ) : (
                         <View
                             style={[

@@ -10,10 +10,14 @@ import { useEffect } from 'react';
 import { View } from 'react-native';
 import { FirstRunHint } from './FirstRunHint';
 import { PadGrid } from './PadGrid';
+import { StopSoundsButton } from './StopSoundsButton';
+
+/** In points. A shorter window needs all of its height for pads of 44 points. */
+const MIN_HEIGHT_FOR_HINT = 380;
 
 export function PadPanel() {
     const { tw } = useTheme();
-    const { width, isShort } = useLayout();
+    const { width, height } = useLayout();
     const sceneName = useScene((scene) => scene.name);
     const isEditing = useIsEditingPads();
     // Other tabs show pads without the toggle, and those must play.
@@ -31,6 +35,7 @@ export function PadPanel() {
                     style={tw`flex-1`}>
                     {isEditing ? 'Pick a pad' : title}
                 </AppText>
+                <StopSoundsButton />
                 <PadPlayTools />
                 <IconButton
                     icon="pencil"
@@ -41,7 +46,7 @@ export function PadPanel() {
                 />
             </View>
             <PadGrid />
-            {!isShort && <FirstRunHint />}
+            {height >= MIN_HEIGHT_FOR_HINT && <FirstRunHint />}
         </View>
     );
 }
