@@ -8,6 +8,7 @@ import { useSceneSnapshot } from '@/hooks/useSceneSnapshot';
 import { useTheme } from '@/hooks/useTheme';
 import { getRangeSeconds, listRangePads } from '@/services/audio/exportAudio';
 import type { RenderRange } from '@/services/audio/renderScene';
+import { useIsFullEdition } from '@/stores/editions/editionStore';
 import { exportAudio, type ExportContent } from '@/stores/recording/audioExport';
 import { formatClockTime } from '@/utils/format';
 import { navigateBack } from '@/utils/navigation';
@@ -33,6 +34,7 @@ const HINTS = {
 
 export function ExportSheet() {
     const { tw } = useTheme();
+    const isFull = useIsFullEdition();
     const scene = useSceneSnapshot();
     const [kind, setKind] = useState<'song' | 'loop'>(scene.song.length > 0 ? 'song' : 'loop');
     const [bars, setBars] = useState(DEFAULT_LOOP_BARS);
@@ -45,14 +47,15 @@ export function ExportSheet() {
         <View style={tw`flex-row gap-2`}>
             <Button
                 label={content === 'mix' ? 'Export WAV' : 'Export stems'}
+                icon={isFull ? undefined : 'lock-closed'}
                 size="large"
                 disabled={isSilent}
                 onPress={() => void runAndClose(() => exportAudio(range, content, 'save'))}
-                style={tw`flex-1`}
+                style={tw`flex-1 px-2`}
             />
             <Button
                 label="Share"
-                icon="share-outline"
+                icon={isFull ? 'share-outline' : 'lock-closed'}
                 variant="secondary"
                 size="large"
                 disabled={isSilent}

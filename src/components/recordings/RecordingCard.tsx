@@ -62,18 +62,21 @@ function RecordingActions({ recording }: { recording: Recording }) {
                 <IconButton
                     icon="share-outline"
                     label="Share"
+                    isLocked={!isFull}
                     variant="filled"
                     onPress={() => shareRecording(recording)}
                 />
                 <IconButton
                     icon="pencil-outline"
                     label="Rename"
+                    isLocked={!isFull}
                     variant="filled"
                     onPress={() => renameRecording(recording)}
                 />
                 <IconButton
                     icon="trash-outline"
                     label="Delete"
+                    isLocked={!isFull}
                     variant="filled"
                     color={colors.accentText}
                     onPress={() => deleteRecording(recording)}
@@ -91,6 +94,7 @@ interface RecordingCardProps {
 
 export function RecordingCard({ recording, isExpanded, onExpand }: RecordingCardProps) {
     const { tw } = useTheme();
+    const isFull = useIsFullEdition();
     const { id, name, createdAt, sizeBytes, durationMs } = recording;
     const isPlaying = useRecordingPlayerStore(
         ({ recordingId, streamId }) => recordingId === id && streamId !== null,
@@ -105,6 +109,7 @@ export function RecordingCard({ recording, isExpanded, onExpand }: RecordingCard
                     icon={isPlaying ? 'pause' : 'play'}
                     label={`${isPlaying ? 'Pause' : 'Play'} ${name}`}
                     variant={isExpanded ? 'accent' : 'filled'}
+                    isLocked={!isFull}
                     onPress={() => {
                         onExpand(id);
                         void toggleRecordingPlayback(recording);

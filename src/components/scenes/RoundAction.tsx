@@ -1,5 +1,6 @@
 import { AppText } from '@/components/ui/AppText';
 import { Icon, type IconName } from '@/components/ui/Icon';
+import { LockBadge, LOCKED_HINT } from '@/components/ui/LockBadge';
 import { Touchable, type TouchableProps } from '@/components/ui/Touchable';
 import { useTheme } from '@/hooks/useTheme';
 import { View } from 'react-native';
@@ -23,7 +24,7 @@ export function RoundAction({
     return (
         <Touchable
             aria-label={label}
-            accessibilityHint={isLocked ? 'Needs the full version' : undefined}
+            accessibilityHint={isLocked ? LOCKED_HINT : undefined}
             style={tw`flex-1 items-center gap-1.5 rounded-2xl py-1`}
             {...touchableProps}>
             <View
@@ -32,12 +33,7 @@ export function RoundAction({
                     isAccent ? tw`bg-accent` : tw`bg-raised`,
                 ]}>
                 <Icon name={icon} size={22} color={isAccent ? colors.onAccent : colors.primary} />
-                {isLocked && (
-                    <View
-                        style={tw`absolute -bottom-0.5 -right-1 h-5.5 w-5.5 items-center justify-center rounded-full border-2 border-surface bg-primary`}>
-                        <Icon name="lock-closed" size={10} color={colors.ground} />
-                    </View>
-                )}
+                {isLocked && <LockBadge />}
             </View>
             <AppText variant="caption" isCompact style={tw`text-center`}>
                 {label}

@@ -1,5 +1,6 @@
 import { useTheme } from '@/hooks/useTheme';
 import { Icon, type IconSource } from './Icon';
+import { LockBadge, LOCKED_HINT } from './LockBadge';
 import { createToggleProps } from './toggleProps';
 import { Touchable, type TouchableProps } from './Touchable';
 
@@ -17,6 +18,8 @@ interface IconButtonProps extends TouchableProps {
     variant?: 'plain' | 'filled' | 'accent';
     /** Makes the button a toggle, inverted while true. */
     isSelected?: boolean;
+    /** Marks an action that the demo gates. */
+    isLocked?: boolean;
     color?: string;
     iconSize?: number;
 }
@@ -26,6 +29,7 @@ export function IconButton({
     label,
     variant = 'plain',
     isSelected,
+    isLocked = false,
     color,
     iconSize = 22,
     style,
@@ -37,6 +41,7 @@ export function IconButton({
     return (
         <Touchable
             aria-label={label}
+            accessibilityHint={isLocked ? LOCKED_HINT : undefined}
             {...createToggleProps(isSelected)}
             style={[
                 tw`h-11 w-11 items-center justify-center rounded-full`,
@@ -45,6 +50,7 @@ export function IconButton({
             ]}
             {...touchableProps}>
             <Icon name={icon} size={iconSize} color={color ?? colors[content]} />
+            {isLocked && <LockBadge />}
         </Touchable>
     );
 }
