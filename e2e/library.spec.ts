@@ -187,3 +187,13 @@ test('refused storage access leaves the files inside the app', async ({ app, pag
     await expect(page.getByText('shows only files inside the app')).toBeVisible();
     await expect(app.getButton('Use Tone')).toBeVisible();
 });
+
+test('a search finds the hats as "hi-hat"', async ({ app, page }) => {
+    await app.open('/library');
+    await page.getByLabel('Search sounds').fill('open hi-hat');
+    await expect(page.getByRole('button', { name: /^Preview / })).toHaveText([
+        /Machine Open Hat/,
+        /Crisp Open Hat/,
+        /Studio Open Hat/,
+    ]);
+});
