@@ -84,7 +84,7 @@ function AutoSliceControls({ padIndex, sample }: EditedPadProps) {
                 color={palette.text}
                 disabled={isPending || error !== null}
                 onChange={applySensitivity}
-                style={tw`w-19`}
+                style={tw`min-w-19`}
             />
             <Knob
                 label="Divide"
@@ -97,7 +97,7 @@ function AutoSliceControls({ padIndex, sample }: EditedPadProps) {
                 formatValue={(count) => (count === 1 ? 'Off' : String(count))}
                 color={palette.text}
                 onChange={applySliceCount}
-                style={tw`mr-2 w-14`}
+                style={tw`w-14`}
             />
             <View style={tw`flex-1`}>
                 <View style={tw`flex-row gap-1`}>
@@ -112,12 +112,12 @@ function AutoSliceControls({ padIndex, sample }: EditedPadProps) {
                         onPress={markTransients}
                         style={tw`shrink grow`}
                     />
-                    <Chip
-                        label="Clear"
-                        aria-label="Clear slices"
+                    <IconButton
+                        icon="trash-outline"
+                        iconSize={18}
+                        label="Clear slices"
                         disabled={!hasSlices}
                         onPress={() => applySliceCount(1, null)}
-                        style={tw`shrink grow`}
                     />
                 </View>
                 <View style={tw`flex-row gap-1`}>

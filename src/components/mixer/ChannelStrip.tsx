@@ -125,6 +125,7 @@ export function ChannelStrip({ padIndex, knobs, isShort }: ChannelStripProps) {
                 variant="caption"
                 color={isEmpty ? colors.secondary : palette.text}
                 numberOfLines={1}
+                ellipsizeMode="middle"
                 isCompact
                 style={tw`text-center tracking-[-0.2px]`}>
                 {name}

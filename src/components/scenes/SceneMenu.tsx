@@ -40,6 +40,11 @@ export function SceneMenu() {
     const closeAfter = useExitAfterAction(navigateBack);
     const isUnderUpgradeSheet = usePathname() === '/upgrade';
     const divider = <View style={tw`mx-4 my-2.5 h-px bg-raised`} />;
+    const openShortcut = (id: string) => {
+        // Opening an unchanged scene again would only stop its music.
+        if (id === getScene().id && !hasUnsavedEdits) navigateBack();
+        else void closeAfter(() => openScene(id));
+    };
 
     if (isUnderUpgradeSheet) return null;
     return (
@@ -82,7 +87,7 @@ export function SceneMenu() {
                         />
                     </View>
                     {divider}
-                    <SceneShortcuts onOpen={(id) => closeAfter(() => openScene(id))} />
+                    <SceneShortcuts onOpen={openShortcut} />
                     <View style={tw`flex-row flex-wrap gap-2 px-4 py-1`}>
                         <Button
                             label="All scenes"

@@ -22,7 +22,7 @@ function TrackHeader({ padIndex }: { padIndex: number }) {
         <TrackButton
             padIndex={padIndex}
             onSelect={auditionTrack}
-            style={tw`w-1/6 rounded-lg py-0.5 pr-1.5`}>
+            style={tw`w-1/6 min-w-32 rounded-lg py-0.5 pr-1.5`}>
             <View
                 style={[
                     tw`flex-1 flex-row items-center gap-1.5 rounded-lg px-2`,

@@ -96,14 +96,16 @@ export function Fader({
                     </Animated.View>
                 </View>
                 {isVertical && !isBare && (
-                    <AppText
-                        variant="caption"
-                        numberOfLines={1}
-                        isTabular
-                        isCompact
-                        style={tw`text-center`}>
-                        {valueText}
-                    </AppText>
+                    <View style={tw`-mx-1 items-center`}>
+                        <AppText
+                            variant="caption"
+                            numberOfLines={1}
+                            isTabular
+                            isCompact
+                            style={tw`tracking-[-0.3px]`}>
+                            {valueText}
+                        </AppText>
+                    </View>
                 )}
             </View>
         </GestureDetector>

@@ -44,6 +44,8 @@ export function sendSlicesToPads(
     const { sample, color, volume, pan, sends } = scene.pads[sourceIndex];
     if (!sample) return scene;
     const sourceName = getPadName(scene.pads[sourceIndex]);
+    // "Take 1 2" would read as take 12.
+    const separator = /\d$/.test(sourceName) ? ' #' : ' ';
     const shared = {
         color,
         volume,
@@ -53,7 +55,7 @@ export function sendSlicesToPads(
     };
     return sample.slices.slice(0, targetIndexes.length).reduce((edited, slice, sliceIndex) => {
         const padIndex = targetIndexes[sliceIndex];
-        const suffix = ` ${sliceIndex + 1}`;
+        const suffix = `${separator}${sliceIndex + 1}`;
         return updatePad(edited, padIndex, {
             ...createEmptyPad(padIndex),
             ...shared,
