@@ -19,6 +19,10 @@ const CODE_TYPES = ['code', 'object shape'];
 const EXTERNAL_TYPES = ['native', 'synthetic'];
 const BUFFER_NODE_NAME = 'system / JSArrayBufferData';
 const RELATION_MAP_NAMES = /^(waitFor|simultaneous|blocksHandlers)Relations$/;
+/** Chromium keeps the element that was last long-pressed. */
+const LONG_PRESS_NODE_NAME = 'blink::ContextMenuController';
+/** react-native-web keeps the text input that last had the focus. */
+const FOCUSED_INPUT_REFERENCE_NAME = '_currentlyFocusedNode';
 
 function followReferences(nodes: HeapNode[], namePattern: RegExp): HeapNode[] {
     return nodes
@@ -34,14 +38,18 @@ function listRelationNodes(graph: HeapNode[]): HeapNode[] {
 }
 
 /**
- * Leaves out what only V8's code refers to. The hidden class of react-native-web's layout event
- * holds one event's getter, and with it one arbitrary screen, but never a second.
+ * Skips the references that hold one unmounted screen at most. V8's code is among them, because a
+ * hidden class keeps the getter of one layout event.
  */
 function listRetainedNodes(root: HeapNode): HeapNode[] {
     const retainedNodes = new Set([root]);
     for (const { references } of retainedNodes) {
-        for (const { target } of references) {
-            if (!CODE_TYPES.includes(target.type)) retainedNodes.add(target);
+        for (const { name, target } of references) {
+            const isBounded =
+                CODE_TYPES.includes(target.type) ||
+                target.name === LONG_PRESS_NODE_NAME ||
+                name === FOCUSED_INPUT_REFERENCE_NAME;
+            if (!isBounded) retainedNodes.add(target);
         }
     }
     return [...retainedNodes];
