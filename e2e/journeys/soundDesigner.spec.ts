@@ -33,7 +33,7 @@ test('a sound designer records a take, chops it and sequences the slices', async
     await app.tapInOrder('Stop recording', 'Edit take', 'Normalize');
     await expect(page.getByText('−0.3 dBFS')).toBeVisible();
     await app.tapInOrder('Slice', '4 equal slices', 'To pads');
-    await expect(app.getPad(5)).toHaveAccessibleName(/^Pad 5, Take 1.4, One Shot/);
+    await expect(app.getPad(5)).toHaveAccessibleName(/^Pad 5, Take 1 #4, One Shot/);
 
     await app.tap('Sequencer');
     for (const [beatIndex, sliceIndex] of SLICE_ORDER.entries()) {

@@ -41,7 +41,8 @@ export function AppText({
     const { tw, colors } = useTheme();
     const { fontSize, lineHeight, weight: variantWeight } = VARIANTS[variant];
     const fontFamily = FONT_FAMILIES[weight ?? variantWeight];
-    const maxScale = isCompact ? MAX_COMPACT_FONT_SCALE : MAX_FONT_SCALE;
+    const maxScale =
+        textProps.maxFontSizeMultiplier ?? (isCompact ? MAX_COMPACT_FONT_SCALE : MAX_FONT_SCALE);
     const textStyle = [
         { fontFamily, fontSize, lineHeight, color: color ?? colors[tone] },
         isTabular && tw`tabular-nums`,

@@ -9,6 +9,8 @@ import { useValueControl, type ValueControlProps } from './useValueControl';
 
 /** The thumb's extent along the track, in points. */
 const THUMB_LENGTH = 20;
+/** Any larger, and a vertical fader's value does not fit its 44 points. */
+const MAX_VALUE_FONT_SCALE = 1.1;
 
 interface FaderProps extends ValueControlProps {
     /** A horizontal fader has its label and value above it; a vertical one its value below. */
@@ -96,16 +98,14 @@ export function Fader({
                     </Animated.View>
                 </View>
                 {isVertical && !isBare && (
-                    <View style={tw`-mx-1 items-center`}>
-                        <AppText
-                            variant="caption"
-                            numberOfLines={1}
-                            isTabular
-                            isCompact
-                            style={tw`tracking-[-0.3px]`}>
-                            {valueText}
-                        </AppText>
-                    </View>
+                    <AppText
+                        variant="caption"
+                        numberOfLines={1}
+                        isTabular
+                        maxFontSizeMultiplier={MAX_VALUE_FONT_SCALE}
+                        style={tw`text-center`}>
+                        {valueText}
+                    </AppText>
                 )}
             </View>
         </GestureDetector>
