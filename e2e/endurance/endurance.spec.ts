@@ -25,8 +25,6 @@ const MAX_GROWTH: Omit<MemoryUsage, 'elementCount'> = {
     listenerCount: 60,
     objectMegabytes: 2.5,
     codeMegabytes: 8,
-    // A leak in the library, and the only limit that depends on the length of the run.
-    gestureRelationMegabytes: 1 + ACTION_COUNT * 0.002,
     pageBufferMegabytes: 8,
     // Wasm memory never shrinks, so the longest recording or export so far sets these three.
     workletBufferMegabytes: 64,

@@ -5,10 +5,9 @@ import { takeHeapSnapshots, takePageSnapshot } from './heapSnapshots';
 export interface MemoryUsage {
     elementCount: number;
     listenerCount: number;
-    /** This and the next two make up the JavaScript heaps of all threads: see HeapSummary. */
+    /** This and the next make up the JavaScript heaps of all threads: see HeapSummary. */
     objectMegabytes: number;
     codeMegabytes: number;
-    gestureRelationMegabytes: number;
     /** CanvasKit's wasm memory, and waveforms. */
     pageBufferMegabytes: number;
     /** The engine's wasm memory. */
@@ -85,7 +84,6 @@ export async function measureMemoryUsage(browser: Browser, page: Page): Promise<
         listenerCount: pageHeap.listenerCount,
         objectMegabytes: sumMegabytes('objectBytes'),
         codeMegabytes: sumMegabytes('codeBytes'),
-        gestureRelationMegabytes: sumMegabytes('gestureRelationBytes'),
         pageBufferMegabytes: sumMegabytes('bufferBytes', 'page'),
         workletBufferMegabytes: sumMegabytes('bufferBytes', 'worklet'),
         workerBufferMegabytes: sumMegabytes('bufferBytes', 'worker'),

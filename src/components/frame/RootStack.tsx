@@ -7,7 +7,7 @@ import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { Stack } from 'expo-router';
 import { useReducedMotion } from 'react-native-reanimated';
 import { RouteFrame } from './RouteFrame';
-import { useDetachedViewCleanup } from './useDetachedViewCleanup';
+import { useGestureCleanup } from './useGestureCleanup';
 
 const queryClient = new QueryClient();
 
@@ -24,7 +24,7 @@ export function RootStack() {
     useStatusPolling();
     useKeyboardShortcuts();
     useUnsavedWorkGuard();
-    useDetachedViewCleanup();
+    useGestureCleanup();
 
     // A full-screen back swipe would take slides away from the piano keys and the faders.
     const screenOptions = {

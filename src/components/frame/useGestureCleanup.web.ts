@@ -1,10 +1,17 @@
 import { useEffect } from 'react';
+import { MountRegistry } from 'react-native-gesture-handler/lib/module/mountRegistry';
+import InteractionManager from 'react-native-gesture-handler/lib/module/web/tools/InteractionManager';
 
 const POINTER_EVENTS = ['pointerdown', 'pointerup', 'pointercancel'] as const;
 
 /** The touched element and its ancestors at touch-down, which may then unmount separately. */
 const pathsByPointerId = new Map<number, Element[]>();
 
+/**
+ * When an element unmounts under a finger, the browser sends the lift to whatever is there instead.
+ * Gesture Handler 2.32 then never ends the gesture, and keeps its view with the whole screen. This
+ * cancels the gestures of ancestors that missed the lift, and unlinks the views that have unmounted.
+ */
 function handlePointerEvent(event: PointerEvent): void {
     const { pointerId, pointerType } = event;
     const path = event.composedPath().filter((target) => target instanceof Element);
@@ -22,11 +29,15 @@ function handlePointerEvent(event: PointerEvent): void {
 }
 
 /**
- * When an element unmounts under a finger, the browser sends the lift to whatever is there instead.
- * Gesture Handler 2.32 then never ends the gesture, and keeps its view with the whole screen. This
- * cancels the gestures of ancestors that missed the lift, and unlinks the views that have unmounted.
+ * Gesture Handler 2.32 keeps the relations of every gesture that ever mounted, about 1 MB for each
+ * 1,000 touches, and has no public way to drop them.
  */
-export function useDetachedViewCleanup(): void {
+function dropGestureRelations({ handlerTag }: { handlerTag: number }): void {
+    InteractionManager.instance.dropRelationsForHandlerWithTag(handlerTag);
+}
+
+export function useGestureCleanup(): void {
+    useEffect(() => MountRegistry.addUnmountListener(dropGestureRelations), []);
     useEffect(() => {
         const controller = new AbortController();
         const options = { capture: true, signal: controller.signal };

@@ -1,2 +1,0 @@
-/** A native gesture event holds no view, so there is nothing to release. */
-export function useDetachedViewCleanup(): void {}

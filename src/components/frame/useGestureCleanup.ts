@@ -1,0 +1,2 @@
+/** On phones, Gesture Handler releases an unmounted gesture by itself. */
+export function useGestureCleanup(): void {}
