@@ -1,4 +1,5 @@
 import type { Browser, Page } from '@playwright/test';
+import { measureProcessBytes } from '../support/processMemory';
 import { type HeapSummary, summarizeHeap } from './heapSummary';
 import { takeHeapSnapshots, takePageSnapshot } from './heapSnapshots';
 
@@ -18,40 +19,8 @@ export interface MemoryUsage {
     processMegabytes: number;
 }
 
-interface TraceEvent {
-    pid: number;
-    args: { dumps?: { process_totals?: { private_footprint_bytes: string } } };
-}
-
 function convertToMegabytes(byteCount: number): number {
     return Number((byteCount / 2 ** 20).toFixed(2));
-}
-
-/** The resident set would also count the pages of Chromium's executable, which come and go. */
-async function measureProcessBytes(browser: Browser): Promise<number> {
-    const session = await browser.newBrowserCDPSession();
-    const events: TraceEvent[] = [];
-    session.on('Tracing.dataCollected', ({ value }) => events.push(...value));
-    const pendingTrace = new Promise((resolve) => session.once('Tracing.tracingComplete', resolve));
-    await session.send('Tracing.start', {
-        traceConfig: {
-            includedCategories: ['disabled-by-default-memory-infra'],
-            excludedCategories: ['*'],
-            memoryDumpConfig: { triggers: [] },
-        },
-    });
-    await session.send('Tracing.requestMemoryDump', { deterministic: true });
-    await session.send('Tracing.end');
-    await pendingTrace;
-    const { processInfo } = await session.send('SystemInfo.getProcessInfo');
-    await session.detach();
-    const rendererIds = processInfo.filter(({ type }) => type === 'renderer').map(({ id }) => id);
-    const footprints = events
-        .filter(({ pid }) => rendererIds.includes(pid))
-        .flatMap(({ args }) => args.dumps?.process_totals?.private_footprint_bytes ?? []);
-    if (footprints.length === 0) throw new Error('The memory dump has no renderer process');
-    // The other renderers are Chromium's idle spares.
-    return Math.max(...footprints.map((hexadecimal) => parseInt(hexadecimal, 16)));
 }
 
 /** Counts the attached elements and the unmounted ones that are still retained. */
