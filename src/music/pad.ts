@@ -69,8 +69,11 @@ export function getPadName(pad: Pad): string {
     return pad.name || pad.sample?.name || 'Empty';
 }
 
-/** Whether the pad is muted, or another pad's solo shuts it out. */
+/** Whether another pad is soloed and this one is not. */
+export function isPadExcludedBySolo(pads: Pad[], padIndex: number): boolean {
+    return !pads[padIndex].solo && pads.some((pad) => pad.solo);
+}
+
 export function isPadSilenced(pads: Pad[], padIndex: number): boolean {
-    const { mute, solo } = pads[padIndex];
-    return mute || (!solo && pads.some((pad) => pad.solo));
+    return pads[padIndex].mute || isPadExcludedBySolo(pads, padIndex);
 }

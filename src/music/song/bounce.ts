@@ -1,7 +1,7 @@
 /** What an offline render contains, and how a resampled loop goes onto a pad. */
 import { SLOT_INDEXES } from '@/music/effects/effects';
 import { describeSlotEffects, formatSlotName } from '@/music/effects/effectText';
-import { getPadName, type Pad } from '@/music/pad';
+import { getPadName, isPadExcludedBySolo, type Pad } from '@/music/pad';
 import { assignSound, clearPad } from '@/music/padEdits';
 import { PAD_INDEXES } from '@/music/padMask';
 import { hasSteps } from '@/music/pattern';
@@ -33,10 +33,9 @@ export function listSectionPads(pads: Pad[], section: PadStates): number[] {
 }
 
 function listAudiblePads({ pads }: Scene, sections: PadStates[]): number[] {
-    const hasSolo = pads.some((pad) => pad.solo);
     const playedIndexes = sections.flatMap((section) => listSectionPads(pads, section));
     return PAD_INDEXES.filter(
-        (index) => playedIndexes.includes(index) && (pads[index].solo || !hasSolo),
+        (index) => playedIndexes.includes(index) && !isPadExcludedBySolo(pads, index),
     );
 }
 
