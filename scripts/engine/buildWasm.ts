@@ -23,6 +23,8 @@ async function buildWasm() {
         ...TARGET_FLAGS,
         ...CORE_FLAGS,
         '-DNDEBUG',
+        // Loop strength reduction adds variables that browsers spill. Emscripten disables it too.
+        '-mllvm=-disable-lsr',
     ]);
     await runCompiler([
         ...TARGET_FLAGS,
