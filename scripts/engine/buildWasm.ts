@@ -10,6 +10,7 @@ const WEB_HOST_DIRECTORY = 'modules/audio-engine/web';
 const TARGET_FLAGS = [
     '--target=wasm32-wasi',
     '-O3',
+    '-flto',
     '-msimd128',
     '-mbulk-memory',
     '-mnontrapping-fptoint',
@@ -23,13 +24,13 @@ async function buildWasm() {
         ...TARGET_FLAGS,
         ...CORE_FLAGS,
         '-DNDEBUG',
-        // Loop strength reduction adds variables that browsers spill. Emscripten disables it too.
-        '-mllvm=-disable-lsr',
     ]);
     await runCompiler([
         ...TARGET_FLAGS,
         '-mexec-model=reactor',
         '-Wl,--strip-all,--stack-first,-z,stack-size=1048576',
+        // Loop strength reduction adds variables that browsers spill. Emscripten disables it too.
+        '-Wl,-mllvm,-disable-lsr',
         // 2 GB, so that every pointer is positive in JavaScript.
         '-Wl,--max-memory=2147483648',
         ...objectPaths,
