@@ -1,5 +1,5 @@
 import { useTheme } from '@/hooks/useTheme';
-import { Canvas, Circle, LinearGradient, Path } from '@shopify/react-native-skia';
+import { Canvas, Circle, LinearGradient, Points, Vertices } from '@shopify/react-native-skia';
 import { View } from 'react-native';
 import { type SharedValue, useDerivedValue } from 'react-native-reanimated';
 import { pointerStyles } from './pointerStyles';
@@ -16,6 +16,8 @@ export type FieldCurve = (point: FieldPoint, position: number) => number;
 const CURVE_SEGMENT_COUNT = 160;
 /** In points. The curve stays below the axes' values. */
 const CURVE_TOP = 52;
+/** In points. The curve's ends and its zero lie this far outside the canvas. */
+const CURVE_MARGIN = 2;
 
 interface XYFieldCanvasProps {
     width: number;
@@ -26,6 +28,7 @@ interface XYFieldCanvasProps {
     isTouched: boolean;
 }
 
+// Vertices and points rather than paths, which Skia rasterizes on the CPU and uploads on each move.
 export default function XYFieldCanvas(props: XYFieldCanvasProps) {
     const { width, height, inset, point, curve, isTouched } = props;
     const { tw, colors } = useTheme();
@@ -33,43 +36,51 @@ export default function XYFieldCanvas(props: XYFieldCanvasProps) {
         x: inset + point.get().x * (width - 2 * inset),
         y: height - inset - point.get().y * (height - 2 * inset),
     }));
-    const crosshairPath = useDerivedValue(
-        () => `M${cursor.get().x} 0V${height}M0 ${cursor.get().y}H${width}`,
-    );
-    // Closed outside the canvas, so that one path gives both the fill and the line.
-    const curvePath = useDerivedValue(() => {
-        const currentPoint = point.get();
-        let path = `M-2 ${height + 2}`;
-        for (let segment = 0; segment <= CURVE_SEGMENT_COUNT; segment++) {
-            const position = segment / CURVE_SEGMENT_COUNT;
-            const y = height + 2 - curve(currentPoint, position) * (height - CURVE_TOP);
-            path += `L${(position * (width + 4) - 2).toFixed(1)} ${y.toFixed(1)}`;
-        }
-        return `${path}V${height + 2}Z`;
+    const crosshairLines = useDerivedValue(() => {
+        const { x, y } = cursor.get();
+        return [
+            { x, y: 0 },
+            { x, y: height },
+            { x: 0, y },
+            { x: width, y },
+        ];
     });
+    const curvePoints = useDerivedValue(() => {
+        const currentPoint = point.get();
+        return Array.from({ length: CURVE_SEGMENT_COUNT + 1 }, (_, index) => {
+            const position = index / CURVE_SEGMENT_COUNT;
+            return {
+                x: position * (width + 2 * CURVE_MARGIN) - CURVE_MARGIN,
+                y: height + CURVE_MARGIN - curve(currentPoint, position) * (height - CURVE_TOP),
+            };
+        });
+    });
+    const fillVertices = useDerivedValue(() =>
+        curvePoints.get().flatMap((top) => [top, { x: top.x, y: height + CURVE_MARGIN }]),
+    );
 
     return (
         <View aria-hidden style={[tw`absolute inset-0`, pointerStyles.none]}>
             <Canvas style={{ width, height }}>
-                <Path path={curvePath} opacity={0.35}>
+                <Vertices vertices={fillVertices} mode="triangleStrip" opacity={0.35}>
                     <LinearGradient
                         start={{ x: 0, y: CURVE_TOP }}
                         end={{ x: 0, y: 1.2 * height }}
                         colors={[colors.accent, colors.surface]}
                     />
-                </Path>
-                <Path
-                    path={curvePath}
+                </Vertices>
+                <Points
+                    points={curvePoints}
+                    mode="polygon"
                     color={colors.accent}
-                    style="stroke"
                     strokeWidth={2}
-                    strokeJoin="round"
+                    strokeCap="square"
                 />
-                <Path
-                    path={crosshairPath}
+                <Points
+                    points={crosshairLines}
+                    mode="lines"
                     color={colors.primary}
                     opacity={isTouched ? 0.5 : 0.16}
-                    style="stroke"
                     strokeWidth={1}
                 />
                 <Circle c={cursor} r={isTouched ? 36 : 18} color={colors.primary} opacity={0.16} />
