@@ -1,5 +1,6 @@
+import type { Page } from '@playwright/test';
 import { expect, test } from './support/fixtures';
-import { listStoredFiles } from './support/scenes';
+import { listStoredFiles, startAsFullEdition } from './support/scenes';
 
 const BANNER_NAME = 'Upgrade to save and export your music';
 const UPGRADE_SHEET = { name: 'Full version' };
@@ -12,6 +13,25 @@ test('Save in the demo opens the upgrade sheet and writes no file', async ({ app
     await app.tap('Close');
     await expect(page).toHaveURL('/scene-menu');
     expect(await listStoredFiles(page)).toEqual([]);
+});
+
+function listLockedActions(page: Page): Promise<(string | null)[]> {
+    return page
+        .getByRole('button')
+        .filter({ has: page.getByTestId('lock-badge') })
+        .evaluateAll((buttons) => buttons.map((button) => button.ariaLabel));
+}
+
+test('the demo puts a lock badge on each gated action of the scene menu', async ({ app, page }) => {
+    await app.open('/scene-menu');
+    await expect.poll(() => listLockedActions(page)).toEqual(['Save', 'Save As', 'Export scene']);
+});
+
+test('the full version shows no lock badge', async ({ app, page }) => {
+    await startAsFullEdition(page);
+    await app.open('/scene-menu');
+    await expect(app.getButton('Save As')).toBeVisible();
+    expect(await listLockedActions(page)).toEqual([]);
 });
 
 test('buying at the gate carries on with the save', async ({ app, page }) => {

@@ -46,3 +46,13 @@ test('each hint is dismissed for good', async ({ app, page }) => {
     await app.open();
     await expect(hint).toBeHidden();
 });
+
+test('a phone in landscape shows the hint only if it is tall enough', async ({ app, page }) => {
+    await page.setViewportSize({ width: 844, height: 390 });
+    await app.open();
+    await expect(page.getByRole('note')).toBeInViewport({ ratio: 1 });
+
+    await page.setViewportSize({ width: 640, height: 360 });
+
+    await expect(page.getByRole('note')).toBeHidden();
+});

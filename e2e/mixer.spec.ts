@@ -11,6 +11,8 @@ import {
 import { locatePoint } from './support/Touchscreen';
 
 const FREQUENCIES = [200, 700];
+/** The greatest difference between a grey's channels, which are from 0 to 255. */
+const MAX_GREY_CHROMA = 10;
 
 async function playTones(app: AppDriver) {
     const names = ['Low', 'High'];
@@ -92,3 +94,25 @@ test.describe('on a large tablet', () => {
         expect(measureLargestJump(left)).toBeLessThan(1.05 * measureLargestJump(steady.left));
     });
 });
+
+/** Whether the pad's face has a colour, rather than a grey. */
+function isPadColored(app: AppDriver, padNumber: number): Promise<boolean> {
+    return app.getPad(padNumber).evaluate(
+        (pad, maxGreyChroma) =>
+            [...pad.querySelectorAll('div')].some((layer) => {
+                const channels = getComputedStyle(layer).backgroundColor.match(/\d+/g) ?? [];
+                const rgb = channels.slice(0, 3).map(Number);
+                return Math.max(...rgb) - Math.min(...rgb) > maxGreyChroma;
+            }),
+        MAX_GREY_CHROMA,
+    );
+}
+
+for (const buttonName of ['Mute Low', 'Solo High']) {
+    test(`${buttonName} turns only the silenced pad grey`, async ({ app }) => {
+        await playTones(app);
+        await app.tapInOrder('Mixer', buttonName, 'Pads');
+        await expect.poll(() => isPadColored(app, 1)).toBe(false);
+        expect(await isPadColored(app, 2)).toBe(true);
+    });
+}
