@@ -5,6 +5,7 @@ import type { AppDriver } from '../support/AppDriver';
 import { showEditor } from '../support/editor';
 import { test as appTest, expect } from '../support/fixtures';
 import { installToneMicrophone } from '../support/microphone';
+import { unmountHiddenTabs } from '../support/tabs';
 import { launchUnbufferedChromium } from '../support/unbufferedChromium';
 import { getPressCount, installEngineSpy, listHeldNotes, readEngineStatus } from './engineSpy';
 import { answerFilePickers } from './filePicker';
@@ -62,6 +63,7 @@ async function reopenFirstScene(app: AppDriver) {
         await expect(app.page).toHaveURL('/', { timeout: 500 });
     }).toPass({ timeout: 60_000 });
     await app.waitForSounds();
+    await unmountHiddenTabs(app.page);
 }
 
 /** Returns how many of the actions happened during playback, sampled at each check. */

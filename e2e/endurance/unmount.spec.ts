@@ -2,6 +2,7 @@ import type { AppDriver } from '../support/AppDriver';
 import { expect, test } from '../support/fixtures';
 import { getSlider } from '../support/mixing';
 import { tapSteps } from '../support/sequencer';
+import { unmountHiddenTabs } from '../support/tabs';
 import { locatePoint } from '../support/Touchscreen';
 import { countElements } from './memoryUsage';
 
@@ -23,6 +24,7 @@ async function removeBarUnderFinger(app: AppDriver) {
 async function showPads(app: AppDriver) {
     await app.tap('Pads');
     await app.expectPadState(1, 'stopped');
+    await unmountHiddenTabs(app.page);
 }
 
 async function expectElementsFreed({ page }: AppDriver, initialElementCount: number) {

@@ -18,7 +18,7 @@ export async function showEditor(app: AppDriver): Promise<void> {
     await app.tap('Editor');
     await expect(app.page.getByText(/^Peak /)).toBeVisible();
     // Skia's start blocks the page, which could stretch a tap into a hold.
-    await app.page.locator('canvas').waitFor();
+    await app.page.getByRole('group', { name: 'Waveform' }).locator('canvas').waitFor();
 }
 
 export async function openPadsInEditor(app: AppDriver, ...pads: Partial<Pad>[]): Promise<void> {

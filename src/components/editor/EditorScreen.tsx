@@ -2,6 +2,7 @@ import { PadSelector } from '@/components/pads/PadSelector';
 import { EmptyTrack } from '@/components/sequencer/EmptyTrack';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { useTabListener } from '@/contexts/TabVisibilityContext';
 import { useLayout } from '@/hooks/useLayout';
 import { useOverview } from '@/hooks/useSampleAnalysis';
 import { useTheme } from '@/hooks/useTheme';
@@ -28,6 +29,7 @@ function SampleEditor({ showsAllTools, ...props }: EditedPadProps & { showsAllTo
         useEditorStore.setState({ focusFrame: null });
         return stopAudition;
     }, [props.padIndex, props.sample.hash]);
+    useTabListener('hide', stopAudition);
 
     if (error) {
         return (

@@ -1,5 +1,5 @@
 import { pointerStyles } from '@/components/ui/pointerStyles';
-import { getStatusSharedValue } from '@/hooks/useEngineStatus';
+import { useStatusSharedValue } from '@/hooks/useEngineStatus';
 import { useTheme } from '@/hooks/useTheme';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { convertFrameToX, type FrameAxis } from './viewport';
@@ -7,7 +7,7 @@ import { convertFrameToX, type FrameAxis } from './viewport';
 /** A view above the canvas, so that playback neither renders React nor redraws the wave. */
 export function Playhead({ axis, padIndex }: { axis: FrameAxis; padIndex: number }) {
     const { tw } = useTheme();
-    const frame = getStatusSharedValue('padPlayheadFrame', padIndex);
+    const frame = useStatusSharedValue('padPlayheadFrame', padIndex);
     const positionStyle = useAnimatedStyle(() => ({
         opacity: frame.get() < 0 ? 0 : 1,
         transform: [{ translateX: convertFrameToX(axis, frame.get()) }],

@@ -1,4 +1,5 @@
 import { EmptyState } from '@/components/ui/EmptyState';
+import { useTabListener } from '@/contexts/TabVisibilityContext';
 import { useTheme } from '@/hooks/useTheme';
 import { returnToTabs } from '@/utils/navigation';
 import { type ErrorBoundaryProps, router, usePathname } from 'expo-router';
@@ -31,6 +32,7 @@ export function RetryScreen({ retry }: ErrorBoundaryProps) {
 
 /** Replaces one route. The transport, the other tabs and the exit prompt stay mounted. */
 export function CrashScreen(props: ErrorBoundaryProps) {
+    useTabListener('show', () => void props.retry());
     if (usePathname() === '/') return <RetryScreen {...props} />;
     return <CrashMessage label="Back to the pads" onPress={returnToPads} />;
 }

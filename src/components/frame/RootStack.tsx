@@ -1,6 +1,7 @@
 import { OverlayHosts } from '@/components/ui/OverlayHosts';
-import { useStatusPolling } from '@/hooks/useEngineStatus';
+import { appStatusValues } from '@/hooks/useEngineStatus';
 import { useKeyboardShortcuts } from '@/hooks/useKeyboardShortcuts';
+import { useStatusPolling } from '@/hooks/useStatusPolling';
 import { useTheme } from '@/hooks/useTheme';
 import { useUnsavedWorkGuard } from '@/hooks/useUnsavedWorkGuard';
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
@@ -21,7 +22,7 @@ const SHEET_OPTIONS = {
 export function RootStack() {
     const { tw } = useTheme();
     const isMotionReduced = useReducedMotion();
-    useStatusPolling();
+    useStatusPolling(appStatusValues);
     useKeyboardShortcuts();
     useUnsavedWorkGuard();
     useGestureCleanup();

@@ -3,12 +3,13 @@ import { BannerSlot } from '@/components/upgrade/BannerSlot';
 import { SwipeContext } from '@/contexts/SwipeContext';
 import { useLayout } from '@/hooks/useLayout';
 import { useTheme } from '@/hooks/useTheme';
-import { TabSlot } from 'expo-router/ui';
+import { defaultTabsSlotRender, TabSlot } from 'expo-router/ui';
 import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { AudioProblemBar } from './AudioProblemBar';
+import { RetainedTab } from './RetainedTab';
 import { TabBar } from './TabBar';
 import { useTabSwipe } from './useTabSwipe';
 
@@ -19,17 +20,19 @@ export function TabContent() {
 
     return (
         <SafeAreaView style={tw`flex-1 bg-ground`}>
-            <SwipeContext value={swipeGesture}>
+            <SwipeContext value={[swipeGesture]}>
                 <GestureDetector gesture={swipeGesture} touchAction="pan-y">
                     <View style={tw`flex-1 overflow-hidden`}>
                         <TransportBar />
                         <AudioProblemBar />
                         <Animated.View role="main" style={[tw`flex-1`, swipeStyle]}>
-                            {/* Hidden tabs are unmounted, so their meters and playheads cost nothing. */}
                             <TabSlot
                                 style={tw`shrink basis-0`}
-                                detachInactiveScreens={false}
-                                renderFn={(tab, { isFocused }) => (isFocused ? tab.render() : null)}
+                                renderFn={(tab, options) => (
+                                    <RetainedTab isVisible={options.isFocused}>
+                                        {defaultTabsSlotRender(tab, options)}
+                                    </RetainedTab>
+                                )}
                             />
                         </Animated.View>
                         <View

@@ -7,21 +7,32 @@ const POINTER_EVENTS = ['pointerdown', 'pointerup', 'pointercancel'] as const;
 /** The touched element and its ancestors at touch-down, which may then unmount separately. */
 const pathsByPointerId = new Map<number, Element[]>();
 
+function cancelGestures(element: Element, { pointerId, pointerType }: PointerEvent): void {
+    element.dispatchEvent(new PointerEvent('lostpointercapture', { pointerId, pointerType }));
+}
+
+/** A control in a tab that was hidden under a finger still gets its moves, but has no position. */
+function cancelHiddenGestures(event: PointerEvent): void {
+    const path = pathsByPointerId.get(event.pointerId) ?? [];
+    const hiddenIndex = path.findIndex(
+        (element) => element instanceof HTMLElement && element.style.display === 'none',
+    );
+    for (const element of path.slice(0, hiddenIndex + 1)) cancelGestures(element, event);
+}
+
 /**
  * When an element unmounts under a finger, the browser sends the lift to whatever is there instead.
  * Gesture Handler 2.32 then never ends the gesture, and keeps its view with the whole screen. This
  * cancels the gestures of ancestors that missed the lift, and unlinks the views that have unmounted.
  */
 function handlePointerEvent(event: PointerEvent): void {
-    const { pointerId, pointerType } = event;
+    const { pointerId } = event;
     const path = event.composedPath().filter((target) => target instanceof Element);
     for (const element of pathsByPointerId.get(pointerId) ?? []) {
         if (!element.isConnected) {
             element.replaceChildren();
         } else if (!path.includes(element)) {
-            element.dispatchEvent(
-                new PointerEvent('lostpointercapture', { pointerId, pointerType }),
-            );
+            cancelGestures(element, event);
         }
     }
     if (event.type === 'pointerdown') pathsByPointerId.set(pointerId, path);
@@ -43,6 +54,7 @@ export function useGestureCleanup(): void {
         const options = { capture: true, signal: controller.signal };
         for (const type of POINTER_EVENTS)
             window.addEventListener(type, handlePointerEvent, options);
+        window.addEventListener('pointermove', cancelHiddenGestures, options);
         return () => controller.abort();
     }, []);
 }

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import { useTabTrigger } from 'expo-router/ui';
+import { useMemo } from 'react';
 import { Gesture } from 'react-native-gesture-handler';
 import {
     useAnimatedStyle,
@@ -30,18 +31,22 @@ export function useTabSwipe() {
     const sharedFocusedIndex = useDerivedValue(() => focusedIndex);
     const offset = useSharedValue(0);
 
-    const swipeGesture = Gesture.Pan()
-        .maxPointers(1)
-        .activeOffsetX([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
-        .failOffsetY([-2 * ACTIVATION_DISTANCE, 2 * ACTIVATION_DISTANCE])
-        .onUpdate(({ translationX }) => offset.set(translationX * FOLLOW_RATIO))
-        .onEnd(({ translationX, velocityX }, isSuccess) => {
-            const distance = translationX + velocityX * FLICK_SECONDS;
-            if (isSuccess && Math.abs(distance) > SWITCH_DISTANCE) {
-                scheduleOnRN(showTab, sharedFocusedIndex.get() - Math.sign(distance));
-            }
-            offset.set(withTiming(0, { duration: 140 }));
-        });
+    const swipeGesture = useMemo(
+        () =>
+            Gesture.Pan()
+                .maxPointers(1)
+                .activeOffsetX([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
+                .failOffsetY([-2 * ACTIVATION_DISTANCE, 2 * ACTIVATION_DISTANCE])
+                .onUpdate(({ translationX }) => offset.set(translationX * FOLLOW_RATIO))
+                .onEnd(({ translationX, velocityX }, isSuccess) => {
+                    const distance = translationX + velocityX * FLICK_SECONDS;
+                    if (isSuccess && Math.abs(distance) > SWITCH_DISTANCE) {
+                        scheduleOnRN(showTab, sharedFocusedIndex.get() - Math.sign(distance));
+                    }
+                    offset.set(withTiming(0, { duration: 140 }));
+                }),
+        [offset, sharedFocusedIndex],
+    );
     const swipeStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
     return { swipeGesture, swipeStyle };
 }

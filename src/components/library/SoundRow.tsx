@@ -5,7 +5,7 @@ import { Chip } from '@/components/ui/Chip';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { Touchable } from '@/components/ui/Touchable';
-import { getStatusSharedValue } from '@/hooks/useEngineStatus';
+import { useStatusSharedValue } from '@/hooks/useEngineStatus';
 import { useTheme } from '@/hooks/useTheme';
 import { usePreviewStore } from '@/stores/library/previewStore';
 import { View } from 'react-native';
@@ -24,7 +24,7 @@ interface SoundRowProps {
 
 function PreviewRing() {
     const { tw, colors } = useTheme();
-    const previewProgress = getStatusSharedValue('previewProgress');
+    const previewProgress = useStatusSharedValue('previewProgress');
     const progress = useDerivedValue(() => Math.max(0, previewProgress.get()));
     return (
         <View style={tw`absolute`}>

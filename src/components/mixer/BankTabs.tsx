@@ -1,5 +1,5 @@
 import { TileTab } from '@/components/ui/TileTab';
-import { getStatusSharedValue } from '@/hooks/useEngineStatus';
+import { useStatusSharedValue } from '@/hooks/useEngineStatus';
 import { usePadIdentity } from '@/hooks/usePadIdentity';
 import { useTheme } from '@/hooks/useTheme';
 import { View } from 'react-native';
@@ -9,7 +9,7 @@ import { BANK_COLUMN_WIDTH, PANEL_GAP } from './mixerLayout';
 function PadMeter({ padIndex }: { padIndex: number }) {
     const { tw } = useTheme();
     const { palette } = usePadIdentity(padIndex);
-    const level = getStatusSharedValue('padLevel', padIndex);
+    const level = useStatusSharedValue('padLevel', padIndex);
     return (
         <LevelMeter
             level={level}

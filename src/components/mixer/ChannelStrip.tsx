@@ -3,7 +3,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Knob } from '@/components/ui/Knob';
 import { createToggleProps } from '@/components/ui/toggleProps';
 import { Touchable } from '@/components/ui/Touchable';
-import { getStatusSharedValue } from '@/hooks/useEngineStatus';
+import { useStatusSharedValue } from '@/hooks/useEngineStatus';
 import { usePadIdentity } from '@/hooks/usePadIdentity';
 import { useTheme } from '@/hooks/useTheme';
 import { DEFAULT_PAD_VOLUME, type Pad } from '@/music/pad';
@@ -54,6 +54,7 @@ function PadFader({ padIndex }: { padIndex: number }) {
     const { tw, colors } = useTheme();
     const { spokenName, palette, isEmpty } = usePadIdentity(padIndex);
     const volume = usePadField(padIndex, 'volume');
+    const level = useStatusSharedValue('padLevel', padIndex);
     return (
         <VolumeFader
             label={`${spokenName} volume`}
@@ -61,7 +62,7 @@ function PadFader({ padIndex }: { padIndex: number }) {
             color={isEmpty ? colors.secondary : palette.lit}
             {...volume}>
             <LevelMeter
-                level={getStatusSharedValue('padLevel', padIndex)}
+                level={level}
                 color={colors.primary}
                 style={tw`absolute inset-y-2.5 left-1/2 ml-2`}
             />

@@ -1,6 +1,6 @@
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
-import { getStatusSharedValue } from '@/hooks/useEngineStatus';
+import { useStatusSharedValue } from '@/hooks/useEngineStatus';
 import { useTheme } from '@/hooks/useTheme';
 import { applyChanges } from '@/music/sceneEdits';
 import { editScene, useScene } from '@/stores/scenes/sceneStore';
@@ -13,7 +13,7 @@ const FULL_LIGHT_REDUCTION_DB = 1;
 
 function LimiterLight() {
     const { tw } = useTheme();
-    const reductionDb = getStatusSharedValue('limiterReductionDb');
+    const reductionDb = useStatusSharedValue('limiterReductionDb');
     const lightStyle = useAnimatedStyle(() => ({
         opacity: Math.min(reductionDb.get() / FULL_LIGHT_REDUCTION_DB, 1),
     }));
@@ -32,6 +32,8 @@ function LimiterLight() {
 export function MasterStrip() {
     const { tw, colors } = useTheme();
     const volume = useScene((scene) => scene.masterVolume);
+    const leftLevel = useStatusSharedValue('masterLevel', 0);
+    const rightLevel = useStatusSharedValue('masterLevel', 1);
     return (
         <Card style={tw`flex-1 gap-1 px-0 py-2`}>
             <AppText variant="caption" numberOfLines={1} isCompact style={tw`text-center`}>
@@ -45,12 +47,12 @@ export function MasterStrip() {
                     editScene((scene) => applyChanges(scene, { masterVolume }), gestureId)
                 }>
                 <LevelMeter
-                    level={getStatusSharedValue('masterLevel', 0)}
+                    level={leftLevel}
                     color={colors.primary}
                     style={tw`absolute inset-y-2.5 right-1/2 mr-2`}
                 />
                 <LevelMeter
-                    level={getStatusSharedValue('masterLevel', 1)}
+                    level={rightLevel}
                     color={colors.primary}
                     style={tw`absolute inset-y-2.5 left-1/2 ml-2`}
                 />

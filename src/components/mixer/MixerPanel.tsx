@@ -1,3 +1,4 @@
+import { useTabListener } from '@/contexts/TabVisibilityContext';
 import { useMeasuredSize } from '@/hooks/useMeasuredSize';
 import { useTheme } from '@/hooks/useTheme';
 import { PAD_INDEXES } from '@/music/padMask';
@@ -15,6 +16,7 @@ function MixerControls({ width, height }: { width: number; height: number }) {
     const { tw } = useTheme();
     // A pad rather than a bank index, which would mean other pads after a rotation.
     const [visiblePadIndex, setVisiblePadIndex] = useState(getSelectedPadIndex);
+    useTabListener('show', () => setVisiblePadIndex(getSelectedPadIndex()));
     const [requestedPageIndex, setRequestedPageIndex] = useState(0);
     const { bankSize, columnCount, isShort, knobPages } = planMixerLayout(width, height);
     const banks = splitIntoGroups(PAD_INDEXES, bankSize);

@@ -1,5 +1,5 @@
 import type { IconName } from '@/components/ui/Icon';
-import { getStatusSharedValue } from '@/hooks/useEngineStatus';
+import { useStatusSharedValue } from '@/hooks/useEngineStatus';
 import { useTheme } from '@/hooks/useTheme';
 import { getPadName, type Pad } from '@/music/pad';
 import { hasTrackSteps } from '@/music/sequencer/tracks';
@@ -43,9 +43,9 @@ export function LoadedPadFace({
     const hasLoadFailed = useSampleLoadStore(
         ({ errorsByHash }) => pad.sample !== null && pad.sample.hash in errorsByHash,
     );
-    const level = getStatusSharedValue('padLevel', padIndex);
-    const progress = getStatusSharedValue('padProgress', padIndex);
-    const positionBeats = getStatusSharedValue('positionBeats');
+    const level = useStatusSharedValue('padLevel', padIndex);
+    const progress = useStatusSharedValue('padProgress', padIndex);
+    const positionBeats = useStatusSharedValue('positionBeats');
 
     const litStyle = useAnimatedStyle(() => {
         if (state === 'playing') return { opacity: 1 };

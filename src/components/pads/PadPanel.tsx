@@ -2,11 +2,11 @@ import { PadPlayTools } from '@/components/sequencer/PadPlayTools';
 import { MIN_WIDTH_FOR_SCENE_NAME } from '@/components/transport/TransportBar';
 import { AppText } from '@/components/ui/AppText';
 import { IconButton } from '@/components/ui/IconButton';
+import { useTabListener } from '@/contexts/TabVisibilityContext';
 import { useLayout } from '@/hooks/useLayout';
 import { useTheme } from '@/hooks/useTheme';
 import { setEditingPads, useIsEditingPads } from '@/stores/editing/padEditModeStore';
 import { useScene } from '@/stores/scenes/sceneStore';
-import { useEffect } from 'react';
 import { View } from 'react-native';
 import { FirstRunHint } from './FirstRunHint';
 import { PadGrid } from './PadGrid';
@@ -21,7 +21,7 @@ export function PadPanel() {
     const sceneName = useScene((scene) => scene.name);
     const isEditing = useIsEditingPads();
     // Other tabs show pads without the toggle, and those must play.
-    useEffect(() => () => setEditingPads(false), []);
+    useTabListener('hide', () => setEditingPads(false));
 
     const title = width < MIN_WIDTH_FOR_SCENE_NAME ? sceneName : 'Pads';
     return (

@@ -1,8 +1,9 @@
 import { AppText } from '@/components/ui/AppText';
 import { useSwipeGestures } from '@/contexts/SwipeContext';
 import { useMeasuredSize } from '@/hooks/useMeasuredSize';
+import { usePadIdentity } from '@/hooks/usePadIdentity';
 import { useTheme } from '@/hooks/useTheme';
-import { getPadName, type Pad } from '@/music/pad';
+import type { Pad } from '@/music/pad';
 import { PAD_INDEXES } from '@/music/padMask';
 import { useIsPadSelected, useSelectedPadIndex } from '@/stores/editing/selectionStore';
 import { useScene } from '@/stores/scenes/sceneStore';
@@ -23,13 +24,13 @@ interface PadSelectorProps {
 }
 
 function PadChip({ padIndex, onSelect, hasMarker }: PadSelectorProps & { padIndex: number }) {
-    const { tw, colors, padColors } = useTheme();
-    const pad = useScene((scene) => scene.pads[padIndex]);
+    const { tw, colors } = useTheme();
+    const { name, palette, isEmpty } = usePadIdentity(padIndex);
+    const isMarked = useScene((scene) => hasMarker?.(scene.pads[padIndex]));
     const isSelected = useIsPadSelected(padIndex);
-    const palette = padColors[pad.color];
-    const [restingFill, restingColor] = pad.sample
-        ? [palette.tint, palette.text]
-        : [colors.surface, colors.secondary];
+    const [restingFill, restingColor] = isEmpty
+        ? [colors.surface, colors.secondary]
+        : [palette.tint, palette.text];
     const color = isSelected ? palette.onLit : restingColor;
 
     return (
@@ -51,9 +52,9 @@ function PadChip({ padIndex, onSelect, hasMarker }: PadSelectorProps & { padInde
                     numberOfLines={1}
                     isCompact
                     style={tw`shrink`}>
-                    {getPadName(pad)}
+                    {name}
                 </AppText>
-                {hasMarker?.(pad) && (
+                {isMarked && (
                     <View
                         style={[
                             tw`absolute bottom-1 h-1 w-1 rounded-full`,

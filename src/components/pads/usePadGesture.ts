@@ -1,4 +1,6 @@
 import { useSwipeGestures } from '@/contexts/SwipeContext';
+import { useTabListener } from '@/contexts/TabVisibilityContext';
+import { resumeStatusPolling } from '@/hooks/useStatusPolling';
 import { DEFAULT_VELOCITY } from '@/music/pattern';
 import { getServices } from '@/services/services';
 import { useScene } from '@/stores/scenes/sceneStore';
@@ -37,13 +39,15 @@ export function usePadGesture(padIndex: number, { isPlayable, height }: PadGestu
             'worklet';
             if (touch.get() === 'none') return;
             if (touch.get() === 'sounding') sendCommand(opcode, padIndex);
+            resumeStatusPolling();
             touch.set('none');
             touchedPadCount.set(touchedPadCount.get() - 1);
         },
         [padIndex, sendCommand, touch],
     );
-    // A pad that unmounts under a finger, on rotation or a tab change, gets no touch-up.
+    // A pad that unmounts or is hidden under a finger gets no touch-up.
     useEffect(() => () => scheduleOnUI(finishTouch, releasePad), [finishTouch]);
+    useTabListener('hide', () => scheduleOnUI(finishTouch, releasePad));
 
     // On phones, activating cancels the swipe, and a blocking relation would make iOS hold back
     // repeated hits until every finger has lifted.
@@ -58,6 +62,7 @@ export function usePadGesture(padIndex: number, { isPlayable, height }: PadGestu
                     ? interpolate(changedTouches[0].y / height, [0.2, 1], velocityRange, 'clamp')
                     : DEFAULT_VELOCITY;
                 sendCommand(pressPad, padIndex, Math.round(velocity));
+                resumeStatusPolling();
             }
             isLoneTouch.set(touchedPadCount.get() === 0);
             if (touch.get() === 'none') touchedPadCount.set(touchedPadCount.get() + 1);

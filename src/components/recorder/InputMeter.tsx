@@ -1,5 +1,5 @@
 import { AppText } from '@/components/ui/AppText';
-import { getStatusSharedValue, useStatusState } from '@/hooks/useEngineStatus';
+import { useStatusSharedValue, useStatusState } from '@/hooks/useEngineStatus';
 import { useTheme } from '@/hooks/useTheme';
 import { convertDbToMeterFraction, convertGainToDb } from '@/utils/decibels';
 import { formatSigned } from '@/utils/format';
@@ -12,7 +12,7 @@ const { TRIGGER_THRESHOLD_DB } = RECORDER_CONSTANTS;
 
 export function InputMeter({ isTriggerMode }: { isTriggerMode: boolean }) {
     const { tw, colors, padColors } = useTheme();
-    const level = getStatusSharedValue('inputLevel');
+    const level = useStatusSharedValue('inputLevel');
     const isClipping = useStatusState('isInputClipping') !== 0;
     const fillStyle = useAnimatedStyle(() => ({
         transform: [

@@ -1,4 +1,4 @@
-import { getStatusSharedValue } from '@/hooks/useEngineStatus';
+import { useStatusSharedValue } from '@/hooks/useEngineStatus';
 import { useMeasuredSize } from '@/hooks/useMeasuredSize';
 import { useTheme } from '@/hooks/useTheme';
 import { RECORDER_CONSTANTS } from '@engine/protocol/recorder';
@@ -22,7 +22,7 @@ interface BinProps {
 function WaveformBin({ binIndex, width, maxHeight, color }: BinProps) {
     const { tw, colors } = useTheme();
     const emptyColor = colors.line;
-    const peak = getStatusSharedValue('takeWaveform', binIndex);
+    const peak = useStatusSharedValue('takeWaveform', binIndex);
     // The square root keeps quiet sounds visible.
     const style = useAnimatedStyle(() => ({
         height: Math.max(MIN_BIN_HEIGHT, maxHeight * Math.sqrt(Math.min(1, peak.get()))),
@@ -44,7 +44,7 @@ interface TakeWaveformProps {
 export function TakeWaveform({ color, barCount, hasTake, hasPlayhead }: TakeWaveformProps) {
     const { tw } = useTheme();
     const { width, height, measureProps } = useMeasuredSize();
-    const progress = getStatusSharedValue('takeProgress');
+    const progress = useStatusSharedValue('takeProgress');
     const playheadStyle = useAnimatedStyle(() => ({
         transform: [{ translateX: progress.get() * width }],
     }));

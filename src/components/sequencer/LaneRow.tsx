@@ -3,16 +3,17 @@ import { AppText } from '@/components/ui/AppText';
 import type { PadPalette } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
 import { SEMITONES_PER_OCTAVE } from '@/music/sequencer/notes';
-import { getStep } from '@/music/sequencer/patternEdits';
+import { findActiveStep } from '@/music/sequencer/patternEdits';
 import type { StepParameter } from '@/music/sequencer/stepParameters';
 import type { StepAddress } from '@/music/sequencer/tracks';
-import { offsetStepValue, setStepValue, usePattern } from '@/stores/editing/sequencerStore';
+import { offsetStepValue, setStepValue } from '@/stores/editing/sequencerStore';
 import { convertValueToFraction } from '@/utils/valueRange';
 import { ROOT_NOTE } from '@engine/protocol/limits';
 import { memo } from 'react';
 import { type StyleProp, View, type ViewStyle } from 'react-native';
 import { PagedRow, type RowSpan } from './PagedRow';
 import { beginLaneStroke } from './strokes';
+import { usePatternValue } from './usePatternValue';
 
 /** Drawn over all 128 notes, a melody would look flat. */
 const DRAWN_NOTE_RANGE = {
@@ -67,20 +68,18 @@ function LaneBar({
     );
 }
 
-/** `value` is null if the step is off. */
-const LaneCell = memo(function LaneCell({
-    value,
-    ...barProps
-}: LaneProps & StepAddress & { value: number | null }) {
+const LaneCell = memo(function LaneCell(props: LaneProps & StepAddress) {
+    const { padIndex, stepIndex, parameter } = props;
     const { tw } = useTheme();
+    const step = usePatternValue(padIndex, (pattern) => findActiveStep(pattern, stepIndex));
     return (
         <View style={tw`flex-1`}>
             <View
                 style={[
                     tw`absolute inset-0.5 overflow-hidden rounded-lg`,
-                    value === null ? tw`border border-raised` : tw`bg-surface`,
+                    step ? tw`bg-surface` : tw`border border-raised`,
                 ]}>
-                {value !== null && <LaneBar {...barProps} value={value} />}
+                {step && <LaneBar {...props} value={parameter.getValue(step)} />}
             </View>
         </View>
     );
@@ -94,11 +93,10 @@ export function LaneRow({
 }: LaneProps & RowSpan & { style?: StyleProp<ViewStyle> }) {
     const { padIndex } = rowProps;
     const { tw } = useTheme();
-    const pattern = usePattern(padIndex);
+    const stepCount = usePatternValue(padIndex, (pattern) => pattern.length);
 
     const renderCell = (stepIndex: number) => {
-        if (stepIndex >= pattern.length) return <View key={stepIndex} style={tw`flex-1`} />;
-        const step = getStep(pattern, stepIndex);
+        if (stepIndex >= stepCount) return <View key={stepIndex} style={tw`flex-1`} />;
         return (
             <LaneCell
                 key={stepIndex}
@@ -106,7 +104,6 @@ export function LaneRow({
                 stepIndex={stepIndex}
                 parameter={parameter}
                 palette={palette}
-                value={step.on ? parameter.getValue(step) : null}
             />
         );
     };

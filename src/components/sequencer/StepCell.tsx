@@ -3,22 +3,18 @@ import { Icon } from '@/components/ui/Icon';
 import { pointerStyles } from '@/components/ui/pointerStyles';
 import { useTheme } from '@/hooks/useTheme';
 import type { PadColor } from '@/music/pad';
-import type { Step } from '@/music/pattern';
-import { STEPS_PER_PAGE } from '@/music/sequencer/patternEdits';
+import { findActiveStep, STEPS_PER_PAGE } from '@/music/sequencer/patternEdits';
+import { describeStep, formatStepContent, type PadSound } from '@/music/sequencer/stepParameters';
 import { showPage } from '@/stores/editing/sequencerStore';
 import { createActivationProps, SKIP_TAB_PROPS } from '@/utils/inputProps';
 import { memo } from 'react';
 import { View } from 'react-native';
 import { toggleStep } from './strokes';
+import { usePatternValue } from './usePatternValue';
 
-interface StepCellProps {
+interface StepCellProps extends PadSound {
     padIndex: number;
     stepIndex: number;
-    /** Undefined if the step is off. */
-    step: Step | undefined;
-    label: string;
-    /** The step's note or slice. */
-    content: string | null;
     color: PadColor;
     /** Every second beat is shaded, which groups the steps. */
     isShaded: boolean;
@@ -31,15 +27,19 @@ interface StepCellProps {
 export const StepCell = memo(function StepCell({
     padIndex,
     stepIndex,
-    step,
-    label,
-    content,
+    sample,
+    keyboardMode,
     color,
     isShaded,
     isOverview,
     paintNote,
 }: StepCellProps) {
     const { tw, colors, padColors } = useTheme();
+    // Each cell subscribes to its own step, so that a stroke renders no other cell and no row.
+    const step = usePatternValue(padIndex, (pattern) => findActiveStep(pattern, stepIndex));
+    const labelPrefix = isOverview ? `Track ${padIndex + 1} step` : 'Step';
+    const label = `${labelPrefix} ${stepIndex + 1}, ${describeStep(step, { sample, keyboardMode })}`;
+    const content = step && formatStepContent(step, { sample, keyboardMode });
     const { lit, onLit } = padColors[color];
     const offColor = isShaded ? colors.surface : colors.step;
     // Following the playhead would hide the page that has the focus.

@@ -4,12 +4,12 @@ import { useStatusState } from '@/hooks/useEngineStatus';
 import { useTheme } from '@/hooks/useTheme';
 import { DEFAULT_VELOCITY } from '@/music/pattern';
 import { sendCommands } from '@/services/audio/engine';
-import { usePattern } from '@/stores/editing/sequencerStore';
 import { useScene } from '@/stores/scenes/sceneStore';
 import { ENUMS } from '@engine/protocol/enums';
 import { router } from 'expo-router';
 import { View } from 'react-native';
 import { PianoIcon } from './toolIcons';
+import { usePatternValue } from './usePatternValue';
 
 /** A Loop pad's pattern is heard only while the pad is on. */
 function LaunchButton({ padIndex }: { padIndex: number }) {
@@ -49,7 +49,9 @@ export function TrackButtons({ padIndex }: { padIndex: number }) {
 }
 
 export function PatternButton({ padIndex }: { padIndex: number }) {
-    const { length, stepLength, triplet } = usePattern(padIndex);
+    const length = usePatternValue(padIndex, (pattern) => pattern.length);
+    const stepLength = usePatternValue(padIndex, (pattern) => pattern.stepLength);
+    const triplet = usePatternValue(padIndex, (pattern) => pattern.triplet);
     return (
         <Chip
             icon="options-outline"

@@ -1,4 +1,5 @@
 import { useSwipeGestures } from '@/contexts/SwipeContext';
+import { useTabListener } from '@/contexts/TabVisibilityContext';
 import { useGestureId } from '@/hooks/useGestureId';
 import type { GestureId } from '@/stores/scenes/sceneStore';
 import { useEffect, useState } from 'react';
@@ -37,6 +38,7 @@ export function useStrokeGesture(
     const [strokes] = useState<StrokesByTouchId>(() => new Map());
 
     useEffect(() => () => endStrokes(strokes, [...strokes.keys()], true), [strokes]);
+    useTabListener('hide', () => endStrokes(strokes, [...strokes.keys()], true));
 
     return Gesture.Pan()
         .runOnJS(true)

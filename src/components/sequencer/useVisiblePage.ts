@@ -1,4 +1,4 @@
-import { getStatusSharedValue } from '@/hooks/useEngineStatus';
+import { useStatusSharedValue } from '@/hooks/useEngineStatus';
 import { countPages, STEPS_PER_PAGE } from '@/music/sequencer/patternEdits';
 import { useSequencerStore } from '@/stores/editing/sequencerStore';
 import { useScene } from '@/stores/scenes/sceneStore';
@@ -19,8 +19,8 @@ export function useVisiblePage(padIndex: number) {
     const variationIndex = useScene((scene) => scene.pads[padIndex].variationIndex);
     const selectedPageIndex = useSequencerStore((state) => state.pageIndex % pageCount);
     const isFollowing = useSequencerStore((state) => state.isFollowing);
-    const playingStepIndex = getStatusSharedValue('padStepIndex', padIndex);
-    const playingVariationIndex = getStatusSharedValue('padVariationIndex', padIndex);
+    const playingStepIndex = useStatusSharedValue('padStepIndex', padIndex);
+    const playingVariationIndex = useStatusSharedValue('padVariationIndex', padIndex);
 
     const playheadIndex = useDerivedValue(() =>
         playingVariationIndex.get() === variationIndex ? playingStepIndex.get() : -1,

@@ -3,7 +3,7 @@ import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { Stepper } from '@/components/ui/Stepper';
 import { Touchable } from '@/components/ui/Touchable';
-import { getStatusSharedValue } from '@/hooks/useEngineStatus';
+import { useStatusSharedValue } from '@/hooks/useEngineStatus';
 import { useTheme } from '@/hooks/useTheme';
 import { moveSongEntry, removeSongEntry, setSongEntryBars } from '@/music/song/song';
 import { playSong } from '@/stores/editing/songStore';
@@ -35,8 +35,8 @@ interface SongEntryRowProps {
 
 export function SongEntryRow({ entryIndex, sectionName, bars }: SongEntryRowProps) {
     const { tw, colors } = useTheme();
-    const playingEntryIndex = getStatusSharedValue('songEntryIndex');
-    const progress = getStatusSharedValue('songEntryProgress');
+    const playingEntryIndex = useStatusSharedValue('songEntryIndex');
+    const progress = useStatusSharedValue('songEntryProgress');
     const progressStyle = useAnimatedStyle(() => ({
         transform: [{ scaleX: playingEntryIndex.get() === entryIndex ? progress.get() : 0 }],
     }));

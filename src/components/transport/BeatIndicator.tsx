@@ -1,4 +1,4 @@
-import { getStatusSharedValue } from '@/hooks/useEngineStatus';
+import { useStatusSharedValue } from '@/hooks/useEngineStatus';
 import { useTheme } from '@/hooks/useTheme';
 import { BEATS_PER_BAR } from '@engine/protocol/limits';
 import { View } from 'react-native';
@@ -29,8 +29,8 @@ function BeatLight({ beatIndex, currentBeatIndex }: BeatLightProps) {
 
 export function BeatIndicator() {
     const { tw } = useTheme();
-    const isPlaying = getStatusSharedValue('isPlaying');
-    const positionBeats = getStatusSharedValue('positionBeats');
+    const isPlaying = useStatusSharedValue('isPlaying');
+    const positionBeats = useStatusSharedValue('positionBeats');
     // The added bar keeps the index positive during a count-in.
     const currentBeatIndex = useDerivedValue(() =>
         isPlaying.get() ? Math.floor(positionBeats.get() + BEATS_PER_BAR) % BEATS_PER_BAR : -1,

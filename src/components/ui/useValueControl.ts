@@ -8,7 +8,7 @@ import {
     quantizeValue,
     type ValueRange,
 } from '@/utils/valueRange';
-import { useEffect, useState } from 'react';
+import { useCallback, useEffect, useMemo, useState } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 import { Gesture } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
@@ -51,7 +51,7 @@ interface DragGeometry {
 export function useValueControl(props: ValueControlProps, { axis, travel }: DragGeometry) {
     const { min, max, step, exponent, value, defaultValue, onChange, onChangeEnd, disabled } =
         props;
-    const range = { min, max, step, exponent };
+    const range = useMemo(() => ({ min, max, step, exponent }), [min, max, step, exponent]);
     const valueFraction = convertValueToFraction(value, range);
     const swipeGestures = useSwipeGestures();
     const { getGestureId, finishGesture } = useGestureId();
@@ -63,37 +63,57 @@ export function useValueControl(props: ValueControlProps, { axis, travel }: Drag
         if (!isDragging) fraction.set(valueFraction);
     }, [fraction, isDragging, valueFraction]);
 
-    const commitValue = (newValue: number) => {
-        onChange(newValue, null);
-        onChangeEnd?.();
-    };
-    const resetValue = () => commitValue(defaultValue);
-    const reportDrag = (newValue: number) => onChange(newValue, getGestureId());
-    const finishDrag = () => {
-        finishGesture();
-        setIsDragging(false);
-        onChangeEnd?.();
-    };
+    const commitValue = useCallback(
+        (newValue: number) => {
+            onChange(newValue, null);
+            onChangeEnd?.();
+        },
+        [onChange, onChangeEnd],
+    );
+    const resetValue = useCallback(() => commitValue(defaultValue), [commitValue, defaultValue]);
 
-    const pan = Gesture.Pan()
-        .enabled(!disabled)
-        .maxPointers(1)
-        .blocksExternalGesture(...swipeGestures)
-        .onBegin(({ absoluteX, absoluteY }) => lastPoint.set({ x: absoluteX, y: absoluteY }))
-        .onStart(() => scheduleOnRN(setIsDragging, true))
-        .onUpdate(({ absoluteX, absoluteY }) => {
-            const rightward = axis === 'y' ? 0 : absoluteX - lastPoint.get().x;
-            const upward = axis === 'x' ? 0 : lastPoint.get().y - absoluteY;
-            const oldValue = convertFractionToValue(fraction.get(), range);
-            lastPoint.set({ x: absoluteX, y: absoluteY });
-            fraction.set(clampValue(fraction.get() + (rightward + upward) / travel, 0, 1));
-            const newValue = convertFractionToValue(fraction.get(), range);
-            if (newValue !== oldValue) scheduleOnRN(reportDrag, newValue);
-        })
-        .onEnd(() => scheduleOnRN(finishDrag));
-    // A fader leaves its cross axis to the scroll view around it.
-    if (axis !== 'y') pan.activeOffsetX([-DRAG_THRESHOLD, DRAG_THRESHOLD]);
-    if (axis !== 'x') pan.activeOffsetY([-DRAG_THRESHOLD, DRAG_THRESHOLD]);
+    // The gesture must outlive the renders of its own drag: a new one is copied to the UI thread.
+    const gesture = useMemo(() => {
+        const reportDrag = (newValue: number) => onChange(newValue, getGestureId());
+        const finishDrag = () => {
+            finishGesture();
+            setIsDragging(false);
+            onChangeEnd?.();
+        };
+        const pan = Gesture.Pan()
+            .enabled(!disabled)
+            .maxPointers(1)
+            .blocksExternalGesture(...swipeGestures)
+            .onBegin(({ absoluteX, absoluteY }) => lastPoint.set({ x: absoluteX, y: absoluteY }))
+            .onStart(() => scheduleOnRN(setIsDragging, true))
+            .onUpdate(({ absoluteX, absoluteY }) => {
+                const rightward = axis === 'y' ? 0 : absoluteX - lastPoint.get().x;
+                const upward = axis === 'x' ? 0 : lastPoint.get().y - absoluteY;
+                const oldValue = convertFractionToValue(fraction.get(), range);
+                lastPoint.set({ x: absoluteX, y: absoluteY });
+                fraction.set(clampValue(fraction.get() + (rightward + upward) / travel, 0, 1));
+                const newValue = convertFractionToValue(fraction.get(), range);
+                if (newValue !== oldValue) scheduleOnRN(reportDrag, newValue);
+            })
+            .onEnd(() => scheduleOnRN(finishDrag));
+        // A fader leaves its cross axis to the scroll view around it.
+        if (axis !== 'y') pan.activeOffsetX([-DRAG_THRESHOLD, DRAG_THRESHOLD]);
+        if (axis !== 'x') pan.activeOffsetY([-DRAG_THRESHOLD, DRAG_THRESHOLD]);
+        return Gesture.Race(pan, createResetGesture(resetValue).enabled(!disabled));
+    }, [
+        axis,
+        disabled,
+        finishGesture,
+        fraction,
+        getGestureId,
+        lastPoint,
+        onChange,
+        onChangeEnd,
+        range,
+        resetValue,
+        swipeGestures,
+        travel,
+    ]);
 
     const valueText = props.formatValue(value);
     return {
@@ -101,7 +121,7 @@ export function useValueControl(props: ValueControlProps, { axis, travel }: Drag
         /** Where the fill starts: the centre of a bipolar range, else its low end. */
         originFraction: min < 0 && max > 0 ? convertValueToFraction(0, range) : 0,
         valueText,
-        gesture: Gesture.Race(pan, createResetGesture(resetValue).enabled(!disabled)),
+        gesture,
         adjustableProps: createAdjustableProps({
             label: props.spokenLabel ?? props.label,
             valueText: props.formatSpokenValue?.(value) ?? valueText,

@@ -23,6 +23,11 @@ function findStep(pattern: Pattern, stepIndex: number): Step | undefined {
     return pattern.steps.find((step) => step.index === stepIndex);
 }
 
+export function findActiveStep(pattern: Pattern, stepIndex: number): Step | undefined {
+    const step = findStep(pattern, stepIndex);
+    return step?.on ? step : undefined;
+}
+
 /** A step that was never written is off and has the default values. */
 export function getStep(pattern: Pattern, stepIndex: number): Step {
     return findStep(pattern, stepIndex) ?? createStep(stepIndex, { on: false });

@@ -87,7 +87,7 @@ const NUDGE: StepParameter = {
     formatValue: (percent) => `${formatSigned(percent)}%`,
 };
 
-type PadSound = Pick<Pad, 'sample' | 'keyboardMode'>;
+export type PadSound = Pick<Pad, 'sample' | 'keyboardMode'>;
 
 export function createNoteParameter({ keyboardMode }: PadSound): StepParameter {
     return {
@@ -135,15 +135,15 @@ export function listStepParameters(pad: PadSound): StepParameter[] {
 }
 
 /** What a step that is on shows in its cell: its slice, else its note in keyboard mode. */
-export function formatStepContent(step: Step, pad: Pad): string | null {
+export function formatStepContent(step: Step, pad: PadSound): string | null {
     const slice = createSliceParameter(pad);
     if (slice.getValue(step) !== slice.defaultValue) return slice.formatValue(slice.getValue(step));
     return pad.keyboardMode ? formatNote(step.note ?? ROOT_NOTE) : null;
 }
 
 /** The spoken state of a step: on or off, then every value that is not its default. */
-export function describeStep(step: Step, pad: Pad): string {
-    if (!step.on) return 'off';
+export function describeStep(step: Step | undefined, pad: PadSound): string {
+    if (!step?.on) return 'off';
     const details = listStepParameters(pad)
         .filter(({ getValue, defaultValue }) => getValue(step) !== defaultValue)
         .map(({ id, kind, getValue, formatValue }) =>

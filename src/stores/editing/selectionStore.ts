@@ -1,19 +1,23 @@
-import { create } from 'zustand';
+import { createContext, use } from 'react';
+import { createStore, useStore } from 'zustand';
 
-const useSelectionStore = create(() => ({ padIndex: 0 }));
+const selectionStore = createStore(() => ({ padIndex: 0 }));
+
+/** What the hooks below read. Each tab provides a copy, which does not update while it is hidden. */
+export const SelectionStoreContext = createContext(selectionStore);
 
 export function selectPad(padIndex: number): void {
-    useSelectionStore.setState({ padIndex });
+    selectionStore.setState({ padIndex });
 }
 
 export function getSelectedPadIndex(): number {
-    return useSelectionStore.getState().padIndex;
+    return selectionStore.getState().padIndex;
 }
 
 export function useSelectedPadIndex(): number {
-    return useSelectionStore((state) => state.padIndex);
+    return useStore(use(SelectionStoreContext), (state) => state.padIndex);
 }
 
 export function useIsPadSelected(padIndex: number): boolean {
-    return useSelectionStore((state) => state.padIndex === padIndex);
+    return useStore(use(SelectionStoreContext), (state) => state.padIndex === padIndex);
 }

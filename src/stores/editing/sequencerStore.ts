@@ -20,7 +20,7 @@ import {
 } from '@/music/sequencer/tracks';
 import { readStatusValue } from '@/services/audio/engine';
 import { auditionPad } from '@/stores/playback/audition';
-import { editScene, type GestureId, getScene, useScene } from '@/stores/scenes/sceneStore';
+import { editScene, type GestureId, getScene } from '@/stores/scenes/sceneStore';
 import { quantizeValue } from '@/utils/valueRange';
 import { ROOT_NOTE } from '@engine/protocol/limits';
 import { create } from 'zustand';
@@ -49,10 +49,6 @@ export const useSequencerStore = create<SequencerState>(() => ({
 
 export function getPattern(padIndex: number): Pattern {
     return getSelectedPattern(getScene().pads[padIndex]);
-}
-
-export function usePattern(padIndex: number): Pattern {
-    return useScene((scene) => getSelectedPattern(scene.pads[padIndex]));
 }
 
 function isPatternRunning(padIndex: number): boolean {

@@ -1,7 +1,8 @@
 import { createEmptyScene, type Scene } from '@/music/scene';
 import type { SceneEdit } from '@/music/sceneEdits';
 import { areDeepEqual } from '@/utils/equality';
-import { create } from 'zustand';
+import { createContext, use } from 'react';
+import { create, type StoreApi, useStore } from 'zustand';
 
 const MAX_UNDO_COUNT = 200;
 
@@ -37,6 +38,9 @@ export const useSceneStore = create<SceneState>(() => ({
     openCount: 0,
 }));
 
+/** What useScene() reads. Each tab provides a copy, which does not update while it is hidden. */
+export const SceneStoreContext = createContext<StoreApi<SceneState>>(useSceneStore);
+
 /** Maps each amended version to what it was when an edit made it. */
 const originalVersions = new WeakMap<Scene, Scene>();
 
@@ -49,7 +53,7 @@ export function getScene(): Scene {
 }
 
 export function useScene<T>(selector: (scene: Scene) => T): T {
-    return useSceneStore((state) => selector(state.scene));
+    return useStore(use(SceneStoreContext), (state) => selector(state.scene));
 }
 
 export function selectHasUnsavedEdits(state: SceneState): boolean {
