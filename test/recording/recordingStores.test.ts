@@ -191,6 +191,23 @@ it('recovers the laps of a loop take that was open when the app was killed', asy
     expect(sound.frames).toBeGreaterThan(2 * SAMPLE_RATE);
 });
 
+it('writes no backup of a loop take in the demo', async () => {
+    const openOutput = jest.fn(NODE_FILE_SYSTEM.openOutput);
+    const host = createNodeHost({ fileSystem: { ...NODE_FILE_SYSTEM, openOutput } });
+    const app = await launchRecorder(createDevice({ isOwned: false }), host);
+    app.updateSettings({ recordMode: 'loopSync', recordBars: 1 });
+    const take = app.recordTake();
+    app.renderSeconds(3);
+    app.finishTake();
+    app.renderSeconds(1);
+    await take;
+
+    expect(openOutput).toHaveBeenCalledTimes(1);
+    expect(app.useLibraryStore.getState().sounds).toMatchObject([
+        { name: 'Loop 1', frames: SAMPLE_RATE, isTemporary: true },
+    ]);
+});
+
 it('leaves nothing to recover after a finished loop take', async () => {
     const app = await launchRecorder();
     app.updateSettings({ recordMode: 'loopSync', recordBars: 1 });

@@ -45,28 +45,33 @@ export async function captureLinearTake({ isTemporary }: TakeOptions): Promise<s
 }
 
 /** An open loop is in the engine's memory, so it is also written as a take that a kill leaves. */
+async function writeLoopBackup(streamId: number): Promise<string> {
+    const path = await createTakePath(false);
+    try {
+        await writeStream({ type: 'recordTake', streamId }, path);
+    } catch {
+        // On full storage, the finished loop needs the backup's room.
+        await getServices().fileStore.deleteFile(path);
+    }
+    return path;
+}
+
+/** A Loop-sync take. A temporary one is never recovered, so its backup stream is discarded. */
 export async function captureLoopTake({
     bars,
     bpm,
     padIndex,
     isTemporary,
 }: TakeOptions & LoopTakeLength & { padIndex: number }): Promise<string> {
-    const { fileStore } = getServices();
     const [backupStreamId, streamId] = [createStreamId(), createStreamId()];
     sendCommands(
         { type: 'setLatencyOffset', offsetMs: getSetting('latencyOffsetMs') },
         { type: 'startLoopTake', backupStreamId, streamId, bars, padIndex },
         { type: 'play', hasCountIn: true },
     );
-    const backupPath = await createTakePath(isTemporary);
     const path = await createTakePath(isTemporary);
-    try {
-        await writeStream({ type: 'recordTake', streamId: backupStreamId }, backupPath);
-    } catch {
-        // On full storage, the finished loop needs the backup's room.
-        await fileStore.deleteFile(backupPath);
-    }
+    const backupPath = isTemporary ? null : await writeLoopBackup(backupStreamId);
     const isWritten = await writeTake({ type: 'recordLoop', streamId, bars, bpm }, path);
-    if (isWritten) await fileStore.deleteFile(backupPath);
+    if (isWritten && backupPath) await getServices().fileStore.deleteFile(backupPath);
     return path;
 }
