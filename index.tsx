@@ -1,8 +1,7 @@
 /** The release entry. */
 import '@expo/metro-runtime';
 
-import { App } from '@/App';
-import { HouseBanner } from '@/components/upgrade/HouseBanner';
+import { App, launchApp } from '@/App';
 import { createHttpCatalogueClient } from '@/services/catalogue/httpCatalogueClient';
 import { createDeviceServices } from '@/services/deviceServices';
 import type { Services } from '@/services/services';
@@ -13,7 +12,7 @@ const services: Services = {
     ...createDeviceServices(),
     entitlements: createStoreEntitlements(),
     catalogueClient: createHttpCatalogueClient(process.env.EXPO_PUBLIC_CATALOGUE_URL),
-    AdBanner: HouseBanner,
 };
 
-registerRootComponent(() => <App services={services} />);
+void launchApp(services);
+registerRootComponent(App);

@@ -1,8 +1,7 @@
 /** The dev entry: the app with a stand-in store, and a catalogue that can be made to fail. */
 import '@expo/metro-runtime';
 
-import { App } from '@/App';
-import { HouseBanner } from '@/components/upgrade/HouseBanner';
+import { App, launchApp } from '@/App';
 import { createHttpCatalogueClient } from '@/services/catalogue/httpCatalogueClient';
 import { createDeviceServices } from '@/services/deviceServices';
 import type { Services } from '@/services/services';
@@ -23,12 +22,16 @@ const services: Services = {
             ? serverClient
             : standInCatalogueClient;
     },
-    AdBanner: HouseBanner,
 };
 
-registerRootComponent(() => (
-    <View style={{ flex: 1 }}>
-        <App services={services} />
-        <SwitchPanel />
-    </View>
-));
+function DevApp() {
+    return (
+        <View style={{ flex: 1 }}>
+            <App />
+            <SwitchPanel />
+        </View>
+    );
+}
+
+// The panel reads the first route only if it mounts together with the router.
+void launchApp(services).then(() => registerRootComponent(DevApp));

@@ -1,19 +1,22 @@
 import { installServices, type Services } from '@/services/services';
 import { startApp } from '@/stores/startup';
-import { ExpoRoot } from 'expo-router';
 import { preventAutoHideAsync } from 'expo-splash-screen';
-import { useState } from 'react';
+import type { ComponentType } from 'react';
+import { create } from 'zustand';
 
-const routes = require.context('./app');
+// Not React.lazy: Suspense holds back content until 300 ms after it has shown its fallback.
+const useRouterModule = create<{ Router?: ComponentType }>(() => ({}));
 
-void preventAutoHideAsync();
+/** The screens load last, so that the samples decode on their thread while the screens render. */
+export async function launchApp(services: Services): Promise<void> {
+    void preventAutoHideAsync();
+    installServices(services);
+    await startApp();
+    const { Router } = await import('./Router');
+    useRouterModule.setState({ Router });
+}
 
-export function App({ services }: { services: Services }) {
-    // An effect would run too late: the routes use the services in their first render, and the
-    // fonts, the audio device and the storage can open during it.
-    useState(() => {
-        installServices(services);
-        void startApp();
-    });
-    return <ExpoRoot context={routes} />;
+export function App() {
+    const { Router } = useRouterModule();
+    return Router ? <Router /> : null;
 }

@@ -1,5 +1,4 @@
 import type { EngineHost, FileUri } from '@engine/EngineHost';
-import type { AdBanner } from './ads/AdBanner';
 import type { AudioSession } from './audio-session/AudioSession';
 import type { CatalogueClient } from './catalogue/CatalogueClient';
 import type { Entitlements } from './entitlements/Entitlements';
@@ -14,7 +13,6 @@ export interface Services {
     resolveBundledAudioUri: (hash: string) => Promise<FileUri | null>;
     entitlements: Entitlements;
     catalogueClient: CatalogueClient;
-    AdBanner: AdBanner;
 }
 
 let installedServices: Services | null = null;

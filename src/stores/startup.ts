@@ -18,8 +18,6 @@ type StartupState = 'starting' | 'ready' | 'storageFailed' | Exclude<StorageLock
 
 export const useStartupState = create<StartupState>(() => 'starting');
 
-let hasStarted = false;
-
 /** Work that the pads don't wait for. */
 async function startBackgroundStores(): Promise<void> {
     await Promise.all([startLibrary(), startRecordingList(), recoverTakes()]);
@@ -49,10 +47,7 @@ async function startAudioAndStores(): Promise<StartupState> {
     return startStores();
 }
 
-/** Further calls do nothing: Android mounts the app again when it recreates its activity. */
 export async function startApp(): Promise<void> {
-    if (hasStarted) return;
-    hasStarted = true;
     const [, state] = await Promise.all([
         // Without its fonts the app still works, in the system's typeface.
         Promise.allSettled([loadFonts(FONT_ASSETS)]),

@@ -1,6 +1,5 @@
 import { listUiThreadFaults } from './workletAudit';
 
-import { HouseBanner } from '@/components/upgrade/HouseBanner';
 import { createAudioSession } from '@/services/audio-session/createAudioSession';
 import { startApp } from '@/stores/startup';
 import type { EngineHost } from '@engine/EngineHost';
@@ -59,7 +58,6 @@ beforeAll(async () => {
             list: async () => [],
             download: () => Promise.reject(new Error('The catalogue is empty')),
         },
-        AdBanner: HouseBanner,
     });
     await startApp();
 });

@@ -1,16 +1,18 @@
-import { getServices } from '@/services/services';
+import type { AdBanner } from '@/services/ads/AdBanner';
 import { useIsFullEdition } from '@/stores/editions/editionStore';
 import { router } from 'expo-router';
 import { View } from 'react-native';
+import { HouseBanner } from './HouseBanner';
+
+const Banner: AdBanner = HouseBanner;
 
 /** Takes no room in the full version. */
 export function BannerSlot() {
     const isFull = useIsFullEdition();
-    const { AdBanner } = getServices();
     if (isFull) return null;
     return (
         <View role="complementary" aria-label="Advertisement">
-            <AdBanner onUpgradePress={() => router.navigate('/upgrade')} />
+            <Banner onUpgradePress={() => router.navigate('/upgrade')} />
         </View>
     );
 }
