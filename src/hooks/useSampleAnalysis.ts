@@ -1,14 +1,20 @@
 import type { Sample } from '@/music/sample';
 import {
     joinOverviewPages,
-    readOverviewPage,
+    listOverviewPages,
     readPeaks,
     readPeakWithOverview,
     readTransients,
 } from '@/services/audio/sampleAnalysis';
 import type { PeakRange, Peaks } from '@engine/jobs/analysisJobs';
-import { type QueryKey, skipToken, useInfiniteQuery, useQuery } from '@tanstack/react-query';
-import { useEffect } from 'react';
+import {
+    type QueryKey,
+    queryOptions,
+    skipToken,
+    useQueries,
+    useQuery,
+    type UseQueryResult,
+} from '@tanstack/react-query';
 
 /** Audio files are local and immutable. */
 const FILE_QUERY_OPTIONS = { networkMode: 'always', staleTime: Infinity, retry: false } as const;
@@ -21,20 +27,27 @@ function keepPreviousDataOfFile(hash: string) {
         query?.queryKey.includes(hash) ? data : undefined;
 }
 
+function combineOverviewQueries(queries: UseQueryResult<Peaks>[]) {
+    const failedQueries = queries.filter(({ error }) => error);
+    return {
+        overview: joinOverviewPages(queries.map(({ data }) => data)),
+        error: failedQueries.at(0)?.error,
+        refetch: () => Promise.all(failedQueries.map((query) => query.refetch())),
+    };
+}
+
 /** Coarse peaks that grow page by page until they cover the file. */
 export function useOverview({ hash, frames }: Sample) {
-    const { data, error, hasNextPage, isFetching, fetchNextPage, refetch } = useInfiniteQuery({
-        ...FILE_QUERY_OPTIONS,
-        queryKey: ['overview', hash, frames],
-        queryFn: ({ pageParam, signal }) =>
-            readOverviewPage({ hash, frames }, pageParam, { signal }),
-        initialPageParam: 0,
-        getNextPageParam: ({ endFrame }) => (endFrame < frames ? endFrame : null),
+    return useQueries({
+        queries: listOverviewPages(frames).map((range) =>
+            queryOptions({
+                ...FILE_QUERY_OPTIONS,
+                queryKey: ['overview', hash, range],
+                queryFn: ({ signal }) => readPeaks(hash, range, { signal }),
+            }),
+        ),
+        combine: combineOverviewQueries,
     });
-    useEffect(() => {
-        if (hasNextPage && !isFetching && !error) void fetchNextPage();
-    }, [data, error, fetchNextPage, hasNextPage, isFetching]);
-    return { overview: data ? joinOverviewPages(data.pages) : null, error, refetch };
 }
 
 /** The peaks of `range`, wherever the overview is too coarse for it. */

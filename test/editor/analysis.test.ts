@@ -1,7 +1,7 @@
 import { DEFAULT_SENSITIVITY, sliceAtTransients } from '@/music/slicer/slices';
 import {
     joinOverviewPages,
-    readOverviewPage,
+    listOverviewPages,
     readPeak,
     readPeaks,
     readPeakWithOverview,
@@ -49,14 +49,24 @@ describe('peaks', () => {
     test('read in pages equal those read at once', async () => {
         const sample = createTestSample(createSine({ frequency: 0.3, seconds: 45 }));
         await runAnalysis(async () => {
-            const firstPage = await readOverviewPage(sample, 0);
-            const overview = joinOverviewPages([
-                firstPage,
-                await readOverviewPage(sample, firstPage.endFrame),
-            ]);
+            const pages = await Promise.all(
+                listOverviewPages(sample.frames).map((page) => readPeaks(sample.hash, page)),
+            );
             const range = { startFrame: 0, endFrame: sample.frames, framesPerBucket: 256 };
-            expect(overview).toEqual(await readPeaks(sample.hash, range));
+            expect(pages).toHaveLength(2);
+            expect(joinOverviewPages(pages)).toEqual(await readPeaks(sample.hash, range));
         });
+    });
+
+    test('are joined only as far as the first page that is unread', () => {
+        const createPage = (startFrame: number) => ({
+            startFrame,
+            endFrame: startFrame + 1,
+            framesPerBucket: 1,
+            values: Float32Array.of(-1, 1),
+        });
+        expect(joinOverviewPages([createPage(0), undefined, createPage(2)])).toEqual(createPage(0));
+        expect(joinOverviewPages([undefined, createPage(1)])).toBeNull();
     });
 
     test('give the exact peak between any handles', async () => {
@@ -64,7 +74,7 @@ describe('peaks', () => {
         const audio = createSignal(3, () => getRandom() ** 8 - getRandom() ** 8);
         const sample = createTestSample(audio);
         await runAnalysis(async () => {
-            const overview = await readOverviewPage(sample, 0);
+            const overview = await readPeaks(sample.hash, listOverviewPages(sample.frames)[0]);
             for (let trial = 0; trial < 30; trial++) {
                 const endFrame = audio.length - trial * 1001;
                 const range = { startFrame: endFrame - 1 - trial * 3, endFrame };

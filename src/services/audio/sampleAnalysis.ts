@@ -1,5 +1,4 @@
 /** Measurements of stored audio files. The core reads the audio; only summaries reach JavaScript. */
-import type { Sound } from '@/music/sample';
 import type { FrameRange } from '@/music/samples/sampleEdits';
 import { resolveAudioUri } from '@/services/audio-files/audioFiles';
 import { getServices } from '@/services/services';
@@ -15,7 +14,7 @@ import {
 
 const MAX_OVERVIEW_BUCKET_COUNT = 2 ** 14;
 /** About 44 s at 48 kHz. A power of two, so that every page holds whole buckets. */
-const OVERVIEW_PAGE_FRAMES = 2 ** 21;
+const FIRST_OVERVIEW_PAGE_FRAMES = 2 ** 21;
 
 export async function readPeaks(
     hash: string,
@@ -38,18 +37,30 @@ export async function readZeroCrossing(
     return findZeroCrossing(getServices().engineHost, uri, frame, maxDistanceFrames);
 }
 
-/** One part of the coarse peaks of a whole file. The next page starts at this one's endFrame. */
-export function readOverviewPage(
-    { hash, frames }: Pick<Sound, 'hash' | 'frames'>,
-    startFrame: number,
-    options?: JobOptions,
-): Promise<Peaks> {
-    const exponent = Math.max(0, Math.ceil(Math.log2(frames / MAX_OVERVIEW_BUCKET_COUNT)));
-    const endFrame = Math.min(frames, startFrame + OVERVIEW_PAGE_FRAMES);
-    return readPeaks(hash, { startFrame, endFrame, framesPerBucket: 2 ** exponent }, options);
+/**
+ * The parts of the coarse peaks of a whole file. Each is twice as long as the last: jobs share their
+ * thread equally, so pages that are requested together finish in order.
+ */
+export function listOverviewPages(frameCount: number): PeakRange[] {
+    const exponent = Math.max(0, Math.ceil(Math.log2(frameCount / MAX_OVERVIEW_BUCKET_COUNT)));
+    const pages: PeakRange[] = [];
+    for (let startFrame = 0; startFrame < frameCount;) {
+        const pageFrameCount = FIRST_OVERVIEW_PAGE_FRAMES * 2 ** pages.length;
+        const endFrame = Math.min(frameCount, startFrame + pageFrameCount);
+        pages.push({ startFrame, endFrame, framesPerBucket: 2 ** exponent });
+        startFrame = endFrame;
+    }
+    return pages;
 }
 
-export function joinOverviewPages(pages: Peaks[]): Peaks {
+/** Joins the pages before the first that is still unread, or gives null if there are none. */
+export function joinOverviewPages(allPages: (Peaks | undefined)[]): Peaks | null {
+    const pages: Peaks[] = [];
+    for (const page of allPages) {
+        if (!page) break;
+        pages.push(page);
+    }
+    if (pages.length === 0) return null;
     const values = new Float32Array(pages.reduce((count, page) => count + page.values.length, 0));
     for (const page of pages) values.set(page.values, (2 * page.startFrame) / page.framesPerBucket);
     return { ...pages[pages.length - 1], startFrame: 0, values };
