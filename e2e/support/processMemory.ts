@@ -5,11 +5,10 @@ interface TraceEvent {
     args: { dumps?: { process_totals?: { private_footprint_bytes: string } } };
 }
 
-/**
- * The private memory of the page's process after a garbage collection. The resident set would also
- * count the pages of Chromium's executable, which come and go.
- */
-export async function measureProcessBytes(browser: Browser): Promise<number> {
+const DUMP_COUNT = 4;
+
+/** Also collects garbage, but may read the process's size before that memory is released. */
+async function dumpProcessBytes(browser: Browser): Promise<number> {
     const session = await browser.newBrowserCDPSession();
     const events: TraceEvent[] = [];
     session.on('Tracing.dataCollected', ({ value }) =>
@@ -36,4 +35,14 @@ export async function measureProcessBytes(browser: Browser): Promise<number> {
     if (footprints.length === 0) throw new Error('The memory dump has no renderer process');
     // The other renderers are Chromium's idle spares.
     return Math.max(...footprints.map((hexadecimal) => parseInt(hexadecimal, 16)));
+}
+
+/**
+ * The private memory of the page's process without its garbage: the least of several consecutive
+ * dumps. The resident set would also count the pages of Chromium's executable, which come and go.
+ */
+export async function measureProcessBytes(browser: Browser): Promise<number> {
+    const readings: number[] = [];
+    while (readings.length < DUMP_COUNT) readings.push(await dumpProcessBytes(browser));
+    return Math.min(...readings);
 }
