@@ -1,4 +1,5 @@
 import { useTheme } from '@/hooks/useTheme';
+import { simplifyCurve } from '@/utils/simplifyCurve';
 import { Canvas, Circle, LinearGradient, Points, Vertices } from '@shopify/react-native-skia';
 import { View } from 'react-native';
 import { type SharedValue, useDerivedValue } from 'react-native-reanimated';
@@ -18,6 +19,17 @@ const CURVE_SEGMENT_COUNT = 160;
 const CURVE_TOP = 52;
 /** In points. The curve's ends and its zero lie this far outside the canvas. */
 const CURVE_MARGIN = 2;
+/** In points. Each segment is a drawing operation, so nearly straight runs become one. */
+const MAX_CURVE_DEVIATION = 0.3;
+
+/**
+ * To eighths of a point, which floats hold exactly. Skia takes a circle with a rounding error for
+ * an ellipse, and stalls the drag to compile another shader.
+ */
+function roundCoordinate(coordinate: number): number {
+    'worklet';
+    return Math.round(8 * coordinate) / 8;
+}
 
 interface XYFieldCanvasProps {
     width: number;
@@ -33,8 +45,8 @@ export default function XYFieldCanvas(props: XYFieldCanvasProps) {
     const { width, height, inset, point, curve, isTouched } = props;
     const { tw, colors } = useTheme();
     const cursor = useDerivedValue(() => ({
-        x: inset + point.get().x * (width - 2 * inset),
-        y: height - inset - point.get().y * (height - 2 * inset),
+        x: roundCoordinate(inset + point.get().x * (width - 2 * inset)),
+        y: roundCoordinate(height - inset - point.get().y * (height - 2 * inset)),
     }));
     const crosshairLines = useDerivedValue(() => {
         const { x, y } = cursor.get();
@@ -47,13 +59,14 @@ export default function XYFieldCanvas(props: XYFieldCanvasProps) {
     });
     const curvePoints = useDerivedValue(() => {
         const currentPoint = point.get();
-        return Array.from({ length: CURVE_SEGMENT_COUNT + 1 }, (_, index) => {
+        const points = Array.from({ length: CURVE_SEGMENT_COUNT + 1 }, (_, index) => {
             const position = index / CURVE_SEGMENT_COUNT;
             return {
                 x: position * (width + 2 * CURVE_MARGIN) - CURVE_MARGIN,
                 y: height + CURVE_MARGIN - curve(currentPoint, position) * (height - CURVE_TOP),
             };
         });
+        return simplifyCurve(points, MAX_CURVE_DEVIATION);
     });
     const fillVertices = useDerivedValue(() =>
         curvePoints.get().flatMap((top) => [top, { x: top.x, y: height + CURVE_MARGIN }]),
