@@ -53,8 +53,9 @@ export function WaveformHeader({ axis, sample, overview, palette }: WaveformHead
     const isSnapping = useEditorStore((state) => state.isSnapping);
     const sourcePeak = useSourcePeak(sample, overview);
     const peak = sourcePeak && sourcePeak * getSampleGain(sample);
+    const firstFrame = getFirstPlayedFrame(sample);
     const zoomBy = (factor: number) => {
-        const focusFrame = useEditorStore.getState().focusFrame ?? getFirstPlayedFrame(sample);
+        const focusFrame = useEditorStore.getState().focusFrame ?? firstFrame;
         scheduleOnUI(zoomToFrame, axis, factor, focusFrame);
     };
 

@@ -11,8 +11,14 @@ import {
     moveBoundary,
 } from '@/stores/editing/editorStore';
 import { addMarkerAtFrame, auditionFromFrame } from '@/stores/editing/slicerActions';
-import { Gesture, PointerType, type TouchData } from 'react-native-gesture-handler';
-import { useSharedValue } from 'react-native-reanimated';
+import { useEffect, useMemo } from 'react';
+import {
+    Gesture,
+    type GestureType,
+    PointerType,
+    type TouchData,
+} from 'react-native-gesture-handler';
+import { type SharedValue, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import type { EditedPadProps } from './editedPad';
 import {
@@ -34,6 +40,28 @@ const LONG_PRESS_MS = 400;
 interface Grip {
     boundary: Boundary;
     frame: number;
+}
+
+interface Drag {
+    boundary: Boundary;
+    /** From the finger to the boundary, so that the boundary doesn't jump. */
+    offsetX: number;
+}
+
+/** The audio between two fingers, which stays between them. */
+interface Pinch {
+    centerFrame: number;
+    frameCount: number;
+}
+
+interface WaveformGestureOptions extends ReturnType<typeof useGestureId> {
+    axis: FrameAxis;
+    height: number;
+    padIndex: number;
+    swipeGestures: GestureType[];
+    sharedGrips: SharedValue<Grip[]>;
+    drag: SharedValue<Drag | null>;
+    pinch: SharedValue<Pinch | null>;
 }
 
 function listGrips({ startFrame, endFrame, slices }: Sample): Grip[] {
@@ -67,20 +95,9 @@ function measurePinch([first, second]: TouchData[]) {
  * One finger drags the nearest boundary, or else pans; two fingers pan and zoom. A tap plays, and
  * a hold adds or removes a marker.
  */
-export function useWaveformGesture(
-    axis: FrameAxis,
-    height: number,
-    { padIndex, sample }: EditedPadProps,
-) {
-    const swipeGestures = useSwipeGestures();
-    const { getGestureId, finishGesture } = useGestureId();
-    const grips = listGrips(sample);
-    const handleGrips = [grips[0], grips[grips.length - 1]];
-    /** `offsetX` is from the finger to the boundary, so that the boundary doesn't jump. */
-    const drag = useSharedValue<{ boundary: Boundary; offsetX: number } | null>(null);
-    /** The audio between two fingers, which stays between them. */
-    const pinch = useSharedValue<{ centerFrame: number; frameCount: number } | null>(null);
-
+function createWaveformGesture(options: WaveformGestureOptions) {
+    const { axis, height, padIndex, swipeGestures, getGestureId, finishGesture } = options;
+    const { sharedGrips, drag, pinch } = options;
     const reportDrag = (boundary: Boundary, frame: number, snapFrames: number) =>
         moveBoundary({ padIndex, boundary, snapFrames, gestureId: getGestureId() }, frame);
     const finishDrag = (boundary: Boundary, snapFrames: number) => {
@@ -100,6 +117,8 @@ export function useWaveformGesture(
         .blocksExternalGesture(...swipeGestures)
         .onBegin(({ x, y }) => {
             pinch.set(null);
+            const grips = sharedGrips.get();
+            const handleGrips = [grips[0], grips[grips.length - 1]];
             // At the height of its knob, a handle wins over the markers that crowd it.
             const isAtKnobHeight = Math.abs(y - height / 2) <= GRAB_DISTANCE;
             const grip =
@@ -152,7 +171,7 @@ export function useWaveformGesture(
         .minDuration(LONG_PRESS_MS)
         .onStart(({ x, pointerType }) => {
             if (pointerType === PointerType.KEY || pinch.get()) return;
-            const grip = findNearestGrip(axis, grips, x, MARKER_REMOVAL_DISTANCE);
+            const grip = findNearestGrip(axis, sharedGrips.get(), x, MARKER_REMOVAL_DISTANCE);
             scheduleOnRN(toggleMarker, grip && grip.boundary, convertXToFrame(axis, x));
         });
     const tap = Gesture.Tap().onStart(({ x, pointerType }) => {
@@ -160,4 +179,43 @@ export function useWaveformGesture(
         scheduleOnRN(auditionFromFrame, padIndex, convertXToFrame(axis, x));
     });
     return Gesture.Race(pan, longPress, tap);
+}
+
+/** Edits reach the gesture through a shared value, so that a drag never rebuilds it. */
+export function useWaveformGesture(
+    axis: FrameAxis,
+    height: number,
+    { padIndex, sample }: EditedPadProps,
+) {
+    const swipeGestures = useSwipeGestures();
+    const { getGestureId, finishGesture } = useGestureId();
+    const sharedGrips = useSharedValue(listGrips(sample));
+    const drag = useSharedValue<Drag | null>(null);
+    const pinch = useSharedValue<Pinch | null>(null);
+    useEffect(() => sharedGrips.set(listGrips(sample)), [sample, sharedGrips]);
+    return useMemo(
+        () =>
+            createWaveformGesture({
+                axis,
+                height,
+                padIndex,
+                swipeGestures,
+                getGestureId,
+                finishGesture,
+                sharedGrips,
+                drag,
+                pinch,
+            }),
+        [
+            axis,
+            height,
+            padIndex,
+            swipeGestures,
+            getGestureId,
+            finishGesture,
+            sharedGrips,
+            drag,
+            pinch,
+        ],
+    );
 }

@@ -4,6 +4,7 @@ import { useLayout } from '@/hooks/useLayout';
 import { useStatusPolling } from '@/hooks/useStatusPolling';
 import { SelectionStoreContext } from '@/stores/editing/selectionStore';
 import { SceneStoreContext } from '@/stores/scenes/sceneStore';
+import { useSegments } from 'expo-router';
 import { type ReactNode, use, useLayoutEffect, useState } from 'react';
 import { createStore, type StoreApi } from 'zustand';
 
@@ -29,7 +30,9 @@ function TabStateProvider({ isVisible, children }: RetainedTabProps) {
     const sceneStore = useStoreCopy(use(SceneStoreContext), isVisible);
     const selectionStore = useStoreCopy(use(SelectionStoreContext), isVisible);
     const [statusValues] = useState(createStatusValues);
-    useStatusPolling(statusValues, isVisible);
+    const [routeGroup] = useSegments();
+    const isUnderScreen = routeGroup !== '(tabs)' && routeGroup !== '(sheets)';
+    useStatusPolling(statusValues, isVisible && !isUnderScreen);
     const [visibilityStore] = useState(() => createStore(() => isVisible));
     useLayoutEffect(() => visibilityStore.setState(isVisible), [isVisible, visibilityStore]);
 

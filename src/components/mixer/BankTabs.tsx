@@ -6,6 +6,9 @@ import { View } from 'react-native';
 import { LevelMeter } from './LevelMeter';
 import { BANK_COLUMN_WIDTH, PANEL_GAP } from './mixerLayout';
 
+/** Less than half a point of a bank's small meters. */
+const METER_STEP_DB = 1.5;
+
 function PadMeter({ padIndex }: { padIndex: number }) {
     const { tw } = useTheme();
     const { palette } = usePadIdentity(padIndex);
@@ -14,6 +17,7 @@ function PadMeter({ padIndex }: { padIndex: number }) {
         <LevelMeter
             level={level}
             color={palette.lit}
+            stepDb={METER_STEP_DB}
             style={[tw`h-3.5`, { backgroundColor: palette.tint }]}
         />
     );

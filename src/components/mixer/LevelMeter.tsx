@@ -9,15 +9,18 @@ interface LevelMeterProps {
     /** A linear peak level. */
     level: SharedValue<number>;
     color: string;
+    /** The bar moves in steps of this size. Smaller changes leave its view alone. */
+    stepDb?: number;
     style: StyleProp<ViewStyle>;
 }
 
 /** A vertical bar on a decibel scale. It moves on the UI thread, without a render. */
-export function LevelMeter({ level, color, style }: LevelMeterProps) {
+export function LevelMeter({ level, color, stepDb = 0.1, style }: LevelMeterProps) {
     const { tw } = useTheme();
-    const barStyle = useAnimatedStyle(() => ({
-        transform: [{ scaleY: convertDbToMeterFraction(convertGainToDb(level.get()), RANGE_DB) }],
-    }));
+    const barStyle = useAnimatedStyle(() => {
+        const levelDb = stepDb * Math.round(convertGainToDb(level.get()) / stepDb);
+        return { transform: [{ scaleY: convertDbToMeterFraction(levelDb, RANGE_DB) }] };
+    });
     return (
         <View style={[tw`w-1 overflow-hidden rounded-full bg-ground`, style]}>
             <Animated.View
