@@ -32,7 +32,10 @@ export function LibraryList<Item>({
             renderItem={({ item }) => renderRow(item)}
             ListHeaderComponent={header}
             ListEmptyComponent={query.trim() ? noMatchesState : emptyState}
-            initialNumToRender={12}
+            initialNumToRender={10}
+            // A batch of the default 10 rows takes several frames.
+            maxToRenderPerBatch={2}
+            updateCellsBatchingPeriod={16}
             windowSize={5}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={tw`grow`}

@@ -1,11 +1,11 @@
 import type { IconName } from '@/components/ui/Icon';
 import { useStatusSharedValue } from '@/hooks/useEngineStatus';
+import { useIsFirstRender } from '@/hooks/useIsFirstRender';
 import { useTheme } from '@/hooks/useTheme';
 import { getPadName, type Pad } from '@/music/pad';
 import { hasTrackSteps } from '@/music/sequencer/tracks';
 import { useSampleLoadStore } from '@/stores/playback/sampleLoadStore';
 import type { PadState } from '@engine/protocol/enums';
-import { useDeferredValue } from 'react';
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle, useReducedMotion } from 'react-native-reanimated';
 import { PadFace, type PadSize } from './PadFace';
@@ -59,7 +59,7 @@ export function LoadedPadFace({
     });
 
     // The first render has only the face that shows. The other follows in the background.
-    const isFirstRender = useDeferredValue(false, true);
+    const isFirstRender = useIsFirstRender();
     const hasRestingFace = !isFirstRender || state !== 'playing';
     const hasLitFace = !isFirstRender || state !== 'stopped';
 

@@ -1,5 +1,8 @@
 import { AppText } from '@/components/ui/AppText';
 import { useSwipeGestures } from '@/contexts/SwipeContext';
+import { useTabListener } from '@/contexts/TabVisibilityContext';
+import { useIsFirstRender } from '@/hooks/useIsFirstRender';
+import { useLayout } from '@/hooks/useLayout';
 import { useMeasuredSize } from '@/hooks/useMeasuredSize';
 import { usePadIdentity } from '@/hooks/usePadIdentity';
 import { useTheme } from '@/hooks/useTheme';
@@ -7,7 +10,7 @@ import type { Pad } from '@/music/pad';
 import { PAD_INDEXES } from '@/music/padMask';
 import { useIsPadSelected, useSelectedPadIndex } from '@/stores/editing/selectionStore';
 import { useScene } from '@/stores/scenes/sceneStore';
-import { useEffect, useRef } from 'react';
+import { useCallback, useEffect, useRef } from 'react';
 import { ScrollView, type StyleProp, View, type ViewStyle } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { TrackButton } from './TrackButton';
@@ -21,6 +24,17 @@ interface PadSelectorProps {
     /** Pads for which this is true show a dot. */
     hasMarker?: (pad: Pad) => boolean;
     style?: StyleProp<ViewStyle>;
+}
+
+function getChipX(padIndex: number): number {
+    return EDGE_PADDING + padIndex * CHIP_WIDTH;
+}
+
+/** The scroll offset that centres a chip in `viewWidth`, as far as the row's ends allow. */
+function getScrollX(padIndex: number, viewWidth: number): number {
+    const rowWidth = getChipX(PAD_INDEXES.length) + EDGE_PADDING;
+    const centeredX = getChipX(padIndex) + (CHIP_WIDTH - viewWidth) / 2;
+    return Math.max(0, Math.min(centeredX, rowWidth - viewWidth));
 }
 
 function PadChip({ padIndex, onSelect, hasMarker }: PadSelectorProps & { padIndex: number }) {
@@ -74,14 +88,22 @@ export function PadSelector({ style, ...chipProps }: PadSelectorProps) {
     const swipeGestures = useSwipeGestures();
     const { width, measureProps } = useMeasuredSize();
     const scrollViewRef = useRef<ScrollView>(null);
+    const isFirstRender = useIsFirstRender();
+    const windowWidth = useLayout().width;
 
-    useEffect(() => {
-        const chipCenter = EDGE_PADDING + (selectedIndex + 0.5) * CHIP_WIDTH;
-        scrollViewRef.current?.scrollTo({
-            x: Math.max(0, chipCenter - width / 2),
-            animated: false,
-        });
+    const centerSelectedChip = useCallback(() => {
+        scrollViewRef.current?.scrollTo({ x: getScrollX(selectedIndex, width), animated: false });
     }, [selectedIndex, width]);
+    useEffect(centerSelectedChip, [centerSelectedChip]);
+    useTabListener('show', centerSelectedChip);
+
+    const renderChip = (padIndex: number) => {
+        const chipX = getChipX(padIndex) - getScrollX(selectedIndex, windowWidth);
+        const isInView = chipX > -CHIP_WIDTH && chipX < windowWidth;
+        if (isFirstRender && !isInView)
+            return <View key={padIndex} style={{ width: CHIP_WIDTH }} />;
+        return <PadChip key={padIndex} padIndex={padIndex} {...chipProps} />;
+    };
 
     return (
         <View {...measureProps} style={[tw`h-11`, style]}>
@@ -93,9 +115,7 @@ export function PadSelector({ style, ...chipProps }: PadSelectorProps) {
                         role="radiogroup"
                         aria-label="Track"
                         style={[tw`flex-row`, { paddingHorizontal: EDGE_PADDING }]}>
-                        {PAD_INDEXES.map((padIndex) => (
-                            <PadChip key={padIndex} padIndex={padIndex} {...chipProps} />
-                        ))}
+                        {PAD_INDEXES.map(renderChip)}
                     </View>
                 </ScrollView>
             </GestureDetector>

@@ -1,3 +1,4 @@
+import { useIsFirstRender } from '@/hooks/useIsFirstRender';
 import { useMeasuredSize } from '@/hooks/useMeasuredSize';
 import { useTheme } from '@/hooks/useTheme';
 import { STEPS_PER_PAGE } from '@/music/sequencer/patternEdits';
@@ -5,7 +6,7 @@ import { readStatusValue } from '@/services/audio/engine';
 import { pointerStyles } from '@/components/ui/pointerStyles';
 import type { GestureId } from '@/stores/scenes/sceneStore';
 import { clampValue } from '@/utils/valueRange';
-import { type ReactNode, useDeferredValue, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { type StyleProp, View, type ViewStyle } from 'react-native';
 import { GestureDetector, type TouchData } from 'react-native-gesture-handler';
 import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
@@ -72,7 +73,7 @@ export function PagedRow({
     const columnWidth = width / columnCount;
 
     // The first render has only the pages that may be visible. The rest follow in the background.
-    const isFirstRender = useDeferredValue(false, true);
+    const isFirstRender = useIsFirstRender();
     const [initialStepIndex] = useState(() => readStatusValue('padStepIndex', padIndex));
     const initialPageIndexes = [selectedPageIndex, Math.floor(initialStepIndex / STEPS_PER_PAGE)];
 
