@@ -49,5 +49,6 @@ test('the pads on the Effects tab show that they record steps', async ({ app, pa
     await app.open();
     await app.tapInOrder('Record steps', 'Effects');
     await expect(page.getByRole('region', { name: 'Effects' })).toBeVisible();
-    await expect(page.getByText('Recording steps')).toBeVisible();
+    const pads = page.getByRole('group', { name: 'Pads' });
+    await expect(pads.getByText('Recording steps')).toBeVisible();
 });

@@ -9,6 +9,12 @@ import { countElements } from './memoryUsage';
 /** A retained Sequencer tab has several hundred. */
 const MAX_ELEMENT_GROWTH = 50;
 
+/** Waits for the pads' lit faces too, which mount after the first paint and hold the rings. */
+async function openPads(app: AppDriver) {
+    await app.open();
+    await expect(app.getPad(16).locator('circle').first()).toBeAttached();
+}
+
 /** Drags a step's velocity bar, and turns the step off with a second finger. */
 async function removeBarUnderFinger(app: AppDriver) {
     await app.tap('Sequencer');
@@ -37,7 +43,7 @@ test('a tab is freed after a control, and then the tab, unmounted under a finger
     app,
     page,
 }) => {
-    await app.open();
+    await openPads(app);
     const initialElementCount = await countElements(page);
 
     await removeBarUnderFinger(app);
@@ -51,7 +57,7 @@ test('a tab is freed after a control unmounted under a finger that lifted elsewh
     app,
     page,
 }) => {
-    await app.open();
+    await openPads(app);
     const initialElementCount = await countElements(page);
 
     await removeBarUnderFinger(app);
