@@ -1,6 +1,6 @@
 /** Visited tabs stay mounted while they are hidden. */
 import type { AppDriver } from './support/AppDriver';
-import { showEditor } from './support/editor';
+import { expectSliderValue, showEditor } from './support/editor';
 import { expect, test } from './support/fixtures';
 import { getSlider } from './support/mixing';
 import { getHiddenTabs } from './support/tabs';
@@ -99,4 +99,33 @@ test('an X/Y field that is hidden under a finger ignores its moves', async ({ ap
     await app.tap('Effects');
 
     await expect(xAxis).toHaveAttribute('aria-valuenow', '50');
+});
+
+test('a button that is hidden under a finger ignores its lift', async ({ app }) => {
+    await showEditor(app);
+    await app.touch.press(app.getButton('Reverse'));
+
+    await app.tap('Mixer');
+    await expect(getSlider(app, 'Master volume')).toBeVisible();
+    await app.touch.release();
+    await showEditor(app);
+
+    await expect(app.getButton('Undo')).toBeDisabled();
+});
+
+test('the editor shows the whole sample of a newly selected pad', async ({ app }) => {
+    await showEditor(app);
+    await app.tap('Zoom in');
+    await expectSliderValue(app, 'Waveform view', /^3× zoom/);
+
+    await app.tap('Pads');
+    await app.tapPads(2);
+    await showEditor(app);
+
+    await expectSliderValue(app, 'Waveform view', /^1× zoom/);
+});
+
+test('leaving the effects closes their picker', async ({ app, page }) => {
+    await app.tapInOrder('Effects', 'Chain a second effect', 'Pads', 'Effects');
+    await expect(page.getByRole('group', { name: /X\/Y field$/ })).toBeVisible();
 });

@@ -26,7 +26,7 @@ export function Waveform({
     const { width, height, measureProps } = useMeasuredSize();
     const cardRef = useRef<View>(null);
     const bounds = { startFrame: sample.cutStartFrame, endFrame: sample.cutEndFrame };
-    const axis = useFrameAxis(bounds, width, sample.reversed);
+    const axis = useFrameAxis(bounds, width, sample.reversed, `${padIndex} ${sample.hash}`);
     const gesture = useWaveformGesture(axis, height, { padIndex, sample });
     useWheelZoom(cardRef, axis);
 

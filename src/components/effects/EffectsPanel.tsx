@@ -1,5 +1,6 @@
 import { Chip } from '@/components/ui/Chip';
 import { Icon } from '@/components/ui/Icon';
+import { useTabListener } from '@/contexts/TabVisibilityContext';
 import { useMeasuredSize } from '@/hooks/useMeasuredSize';
 import { useTheme } from '@/hooks/useTheme';
 import { chooseEffectType, selectEffect, useSelectedEffect } from '@/stores/editing/effectStore';
@@ -30,6 +31,7 @@ export function EffectsPanel({ style }: { style: StyleProp<ViewStyle> }) {
         useShallow((scene) => scene.effectSlots[slotIndex].map(({ type }) => type)),
     );
     const [requestedView, setRequestedView] = useState<PanelView>('field');
+    useTabListener('show', () => setRequestedView('field'));
 
     const hasSendsBelow = height >= MIN_HEIGHT_FOR_SENDS_BELOW;
     const hasRoomForSends = hasSendsBelow || width >= MIN_WIDTH_FOR_SENDS_BESIDE;

@@ -7,6 +7,7 @@ import { SceneStoreContext } from '@/stores/scenes/sceneStore';
 import { useSegments } from 'expo-router';
 import { type ReactNode, use, useLayoutEffect, useState } from 'react';
 import { createStore, type StoreApi } from 'zustand';
+import { cancelHiddenGestures } from './useGestureCleanup';
 
 interface RetainedTabProps {
     isVisible: boolean;
@@ -34,7 +35,10 @@ function TabStateProvider({ isVisible, children }: RetainedTabProps) {
     const isUnderScreen = routeGroup !== '(tabs)' && routeGroup !== '(sheets)';
     useStatusPolling(statusValues, isVisible && !isUnderScreen);
     const [visibilityStore] = useState(() => createStore(() => isVisible));
-    useLayoutEffect(() => visibilityStore.setState(isVisible), [isVisible, visibilityStore]);
+    useLayoutEffect(() => {
+        visibilityStore.setState(isVisible);
+        if (!isVisible) cancelHiddenGestures();
+    }, [isVisible, visibilityStore]);
 
     return (
         <TabVisibilityContext value={visibilityStore}>

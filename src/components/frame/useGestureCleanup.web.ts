@@ -4,20 +4,26 @@ import InteractionManager from 'react-native-gesture-handler/lib/module/web/tool
 
 const POINTER_EVENTS = ['pointerdown', 'pointerup', 'pointercancel'] as const;
 
-/** The touched element and its ancestors at touch-down, which may then unmount separately. */
-const pathsByPointerId = new Map<number, Element[]>();
+interface Pointer extends Pick<PointerEvent, 'pointerId' | 'pointerType'> {
+    /** The touched element and its ancestors at touch-down, which may then unmount separately. */
+    path: Element[];
+}
 
-function cancelGestures(element: Element, { pointerId, pointerType }: PointerEvent): void {
+const pointersById = new Map<number, Pointer>();
+
+function cancelGestures(element: Element, { pointerId, pointerType }: Pointer): void {
     element.dispatchEvent(new PointerEvent('lostpointercapture', { pointerId, pointerType }));
 }
 
-/** A control in a tab that was hidden under a finger still gets its moves, but has no position. */
-function cancelHiddenGestures(event: PointerEvent): void {
-    const path = pathsByPointerId.get(event.pointerId) ?? [];
-    const hiddenIndex = path.findIndex(
-        (element) => element instanceof HTMLElement && element.style.display === 'none',
-    );
-    for (const element of path.slice(0, hiddenIndex + 1)) cancelGestures(element, event);
+/** A control that was hidden under a finger would still get its moves, its hold and its lift. */
+export function cancelHiddenGestures(): void {
+    for (const pointer of pointersById.values()) {
+        const hiddenIndex = pointer.path.findIndex(
+            (element) => element instanceof HTMLElement && element.style.display === 'none',
+        );
+        for (const element of pointer.path.slice(0, hiddenIndex + 1))
+            cancelGestures(element, pointer);
+    }
 }
 
 /**
@@ -25,18 +31,23 @@ function cancelHiddenGestures(event: PointerEvent): void {
  * Gesture Handler 2.32 then never ends the gesture, and keeps its view with the whole screen. This
  * cancels the gestures of ancestors that missed the lift, and unlinks the views that have unmounted.
  */
-function handlePointerEvent(event: PointerEvent): void {
-    const { pointerId } = event;
-    const path = event.composedPath().filter((target) => target instanceof Element);
-    for (const element of pathsByPointerId.get(pointerId) ?? []) {
+function releasePointer(pointer: Pointer, liftPath: Element[]): void {
+    for (const element of pointer.path) {
         if (!element.isConnected) {
             element.replaceChildren();
-        } else if (!path.includes(element)) {
-            cancelGestures(element, event);
+        } else if (!liftPath.includes(element)) {
+            cancelGestures(element, pointer);
         }
     }
-    if (event.type === 'pointerdown') pathsByPointerId.set(pointerId, path);
-    else pathsByPointerId.delete(pointerId);
+    pointersById.delete(pointer.pointerId);
+}
+
+function handlePointerEvent(event: PointerEvent): void {
+    const { pointerId, pointerType } = event;
+    const path = event.composedPath().filter((target) => target instanceof Element);
+    const pointer = pointersById.get(pointerId);
+    if (pointer) releasePointer(pointer, path);
+    if (event.type === 'pointerdown') pointersById.set(pointerId, { pointerId, pointerType, path });
 }
 
 /**
@@ -54,7 +65,6 @@ export function useGestureCleanup(): void {
         const options = { capture: true, signal: controller.signal };
         for (const type of POINTER_EVENTS)
             window.addEventListener(type, handlePointerEvent, options);
-        window.addEventListener('pointermove', cancelHiddenGestures, options);
         return () => controller.abort();
     }, []);
 }
