@@ -129,3 +129,19 @@ test('leaving the effects closes their picker', async ({ app, page }) => {
     await app.tapInOrder('Effects', 'Chain a second effect', 'Pads', 'Effects');
     await expect(page.getByRole('group', { name: /X\/Y field$/ })).toBeVisible();
 });
+
+test('loops whose pads are hidden under the fingers that launched them play on', async ({
+    app,
+}) => {
+    const points = await Promise.all([1, 2].map((padNumber) => locatePoint(app.getPad(padNumber))));
+    await Promise.all(points.map((point, fingerId) => app.touch.press(point, fingerId)));
+    await app.expectPadState(1, 'playing');
+
+    await app.tap('Mixer');
+    await expect(getSlider(app, 'Master volume')).toBeVisible();
+    await app.touch.release(0);
+    await app.touch.release(1);
+    await app.tap('Pads');
+
+    await app.expectPadState(1, 'playing');
+});

@@ -45,9 +45,13 @@ export function usePadGesture(padIndex: number, { isPlayable, height }: PadGestu
         },
         [padIndex, sendCommand, touch],
     );
-    // A pad that unmounts or is hidden under a finger gets no touch-up.
+    // A pad that unmounts under a finger, on rotation, gets no touch-up.
     useEffect(() => () => scheduleOnUI(finishTouch, releasePad), [finishTouch]);
-    useTabListener('hide', () => scheduleOnUI(finishTouch, releasePad));
+    useTabListener('hide', () => {
+        // Hiding cancels the touch, which would undo its launch unless the release comes first.
+        if (touch.get() === 'sounding') sendCommand(releasePad, padIndex);
+        scheduleOnUI(finishTouch, releasePad);
+    });
 
     // On phones, activating cancels the swipe, and a blocking relation would make iOS hold back
     // repeated hits until every finger has lifted.
