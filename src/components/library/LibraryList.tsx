@@ -33,8 +33,8 @@ export function LibraryList<Item>({
             ListHeaderComponent={header}
             ListEmptyComponent={query.trim() ? noMatchesState : emptyState}
             initialNumToRender={10}
-            // A batch of the default 10 rows takes several frames.
-            maxToRenderPerBatch={2}
+            // Larger batches drop frames, and smaller ones fall behind a hard fling.
+            maxToRenderPerBatch={6}
             updateCellsBatchingPeriod={16}
             windowSize={5}
             keyboardShouldPersistTaps="handled"
