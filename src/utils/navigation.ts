@@ -6,7 +6,8 @@ export function navigateBack(): void {
     else router.replace('/');
 }
 
-/** Closes every sheet and pushed screen. */
+/** Closes the current sheet or pushed screen, and all beneath it. */
 export function returnToTabs(): void {
-    if (router.canDismiss()) router.dismissAll();
+    // canDismiss() is false on a route that was opened by its address, until the first navigation.
+    if (router.canGoBack()) router.dismissAll();
 }

@@ -2,11 +2,11 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { useTabListener } from '@/contexts/TabVisibilityContext';
 import { useTheme } from '@/hooks/useTheme';
 import { returnToTabs } from '@/utils/navigation';
-import { type ErrorBoundaryProps, router, usePathname } from 'expo-router';
+import { type ErrorBoundaryProps, router, usePathname, useSegments } from 'expo-router';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
-function returnToPads(): void {
-    returnToTabs();
+function returnToPads(isTab: boolean): void {
+    if (!isTab) returnToTabs();
     router.navigate('/');
 }
 
@@ -32,7 +32,13 @@ export function RetryScreen({ retry }: ErrorBoundaryProps) {
 
 /** Replaces one route. The transport, the other tabs and the exit prompt stay mounted. */
 export function CrashScreen(props: ErrorBoundaryProps) {
+    const [routeGroup] = useSegments();
     useTabListener('show', () => void props.retry());
     if (usePathname() === '/') return <RetryScreen {...props} />;
-    return <CrashMessage label="Back to the pads" onPress={returnToPads} />;
+    return (
+        <CrashMessage
+            label="Back to the pads"
+            onPress={() => returnToPads(routeGroup === '(tabs)')}
+        />
+    );
 }
