@@ -55,6 +55,15 @@ async function launchRecorder(device = createDevice({ isOwned: true }), host = c
     };
 }
 
+async function recordOneBarLoop(app: Awaited<ReturnType<typeof launchRecorder>>) {
+    app.updateSettings({ recordMode: 'loopSync', recordBars: 1 });
+    const take = app.recordTake();
+    app.renderSeconds(3);
+    app.finishTake();
+    app.renderSeconds(1);
+    await take;
+}
+
 async function waitForTakeBytes(rootDirectory: string, byteCount: number) {
     const fileStore = createNodeFileStore(rootDirectory);
     while (!(await fileStore.listFiles('takes')).some((file) => file.sizeBytes >= byteCount)) {
@@ -160,12 +169,7 @@ it('locks the tempo only while a loop is being recorded', async () => {
 it("replaces a pad's steps with a loop take in one undo step", async () => {
     const app = await launchRecorder();
     const initialScene = app.getScene();
-    app.updateSettings({ recordMode: 'loopSync', recordBars: 1 });
-    const take = app.recordTake();
-    app.renderSeconds(3);
-    app.finishTake();
-    app.renderSeconds(1);
-    await take;
+    await recordOneBarLoop(app);
 
     const [pad] = app.getScene().pads;
     expect(pad).toMatchObject({ playMode: 'loop', sample: { bars: 1, sourceBpm: 240 } });
@@ -195,12 +199,7 @@ it('writes no backup of a loop take in the demo', async () => {
     const openOutput = jest.fn(NODE_FILE_SYSTEM.openOutput);
     const host = createNodeHost({ fileSystem: { ...NODE_FILE_SYSTEM, openOutput } });
     const app = await launchRecorder(createDevice({ isOwned: false }), host);
-    app.updateSettings({ recordMode: 'loopSync', recordBars: 1 });
-    const take = app.recordTake();
-    app.renderSeconds(3);
-    app.finishTake();
-    app.renderSeconds(1);
-    await take;
+    await recordOneBarLoop(app);
 
     expect(openOutput).toHaveBeenCalledTimes(1);
     expect(app.useLibraryStore.getState().sounds).toMatchObject([
@@ -210,12 +209,7 @@ it('writes no backup of a loop take in the demo', async () => {
 
 it('leaves nothing to recover after a finished loop take', async () => {
     const app = await launchRecorder();
-    app.updateSettings({ recordMode: 'loopSync', recordBars: 1 });
-    const take = app.recordTake();
-    app.renderSeconds(3);
-    app.finishTake();
-    app.renderSeconds(1);
-    await take;
+    await recordOneBarLoop(app);
 
     await app.recoverTakes();
 
